@@ -1,0 +1,22 @@
+export const LIMITS = {
+  codeMinutes: 10,
+  codeAttempts: 5,
+  codesPerHour: 5,
+  codesPerDay: 10,
+  plansPerDay: 10,
+  /** Test texts and mid-trip changes of number share this allowance. */
+  extraTextsPerDay: 10,
+  contacts: 5,
+  watercraft: 20,
+  nameLength: 60,
+  addressLength: 200,
+  notesLength: 500,
+  peopleAboard: 99,
+  photoMegabytes: 5,
+  photoPixels: 1280,
+  pointsPerCall: 500,
+  pointsPerTrip: 10_000,
+  shortestTripMinutes: 15,
+  longestTripDays: 7,
+  clockDriftMinutes: 5,
+} as const;
