@@ -16,7 +16,7 @@ export const placeSchema: yup.ObjectSchema<Place> = yup.object({
   lon: angleField('Longitude', 180),
 });
 
-function placeField(message: string): yup.Schema<Place> {
+function placeField(message: string): yup.ISchema<Place> {
   return placeSchema.typeError(message).default(undefined).required(message);
 }
 

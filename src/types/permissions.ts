@@ -11,3 +11,7 @@ export interface Permissions {
   request(kind: PermissionKind): Promise<PermissionState>;
   openSettings(kind: PermissionKind): Promise<void>;
 }
+
+export function isAllowed(state: PermissionState): boolean {
+  return state === 'granted' || state === 'limited';
+}
