@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   '@?firebase',
   'geolib',
   'p-map',
+  'preact',
   'uuid',
 ];
 
