@@ -6,7 +6,7 @@ export type Outcome =
   | { kind: 'arrived' | 'cancelled'; endedAt: Instant }
   | { kind: 'still_out'; expectedReturnAt: Instant };
 
-const STAND_DOWN = 'If you called the coast guard or any rescue service, tell them now.';
+export const STAND_DOWN = 'If you called the coast guard or any rescue service, tell them now.';
 
 export function allClearMessage({ boater, zone }: TripFacts, outcome: Outcome): Message {
   const time = (at: Instant): string => formatDayAndTime(Date.parse(at), zone);
