@@ -9,7 +9,15 @@ import typescript from 'typescript-eslint';
 // Each layer may import those after it, and never those before it.
 const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'services', 'stores'];
 const SHARED = ['types', 'theme', 'i18n', 'config', 'assets'];
-const PRODUCT = ['./index.js', './App.tsx', './src', './domain', './functions', './web'];
+const PRODUCT = [
+  './index.js',
+  './launch.tsx',
+  './App.tsx',
+  './src',
+  './domain',
+  './functions',
+  './web',
+];
 const TESTS = ['**/__tests__/**', 'test/**'];
 
 const inSrc = folders => folders.map(folder => `./src/${folder}`);
@@ -51,12 +59,12 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.config.js'],
+    files: ['*.config.js', 'dev/phone/mapboxToken.js'],
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['index.js', 'App.tsx', 'src/**'],
+    files: ['index.js', 'launch.tsx', 'App.tsx', 'src/**'],
     rules: { 'no-restricted-globals': ['error', '__DEV__', 'window', 'document'] },
   },
   {
