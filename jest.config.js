@@ -5,9 +5,11 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@?firebase',
   'geolib',
-  'p-map',
+  'get-port',
+  'p-(limit|map|timeout)',
   'preact',
   'uuid',
+  'yocto-queue',
 ];
 
 const shared = {
@@ -16,6 +18,8 @@ const shared = {
 };
 const onNode = { ...shared, testEnvironment: 'node' };
 const onPhone = { ...shared, preset: '@react-native/jest-preset' };
+const onStack = { setupFilesAfterEnv: ['<rootDir>/test/support/longTimeout.ts'] };
+const onDevClock = { ...onStack, runner: '<rootDir>/test/support/oneAtATime.mjs' };
 
 module.exports = {
   projects: [
@@ -25,5 +29,23 @@ module.exports = {
       testMatch: ['<rootDir>/{domain,functions,web,scripts}/**/__tests__/*.test.{ts,tsx}'],
     },
     { ...onPhone, displayName: 'app', testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'] },
+    {
+      ...onNode,
+      ...onStack,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{server,rules}/**/*.test.ts'],
+    },
+    {
+      ...onPhone,
+      ...onDevClock,
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx'],
+    },
+    {
+      ...onNode,
+      ...onDevClock,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+    },
   ],
 };
