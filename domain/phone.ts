@@ -27,7 +27,7 @@ function parseTyped(typed: string, region: string | undefined): PhoneNumber | un
   // Travellers write 00 for + even in countries that dial out with something else.
   return asDialled?.isValid()
     ? asDialled
-    : parsePhoneNumberFromString(typed.replace(/^00/, '+'), country);
+    : parsePhoneNumberFromString(typed.replace(/^\(?00/, '+'), country);
 }
 
 function problemWith(typed: string, region: string | undefined): string | undefined {
@@ -70,7 +70,8 @@ export function regionField(): yup.StringSchema<string | undefined> {
 export function formatPhone(e164: string, readerRegion: string | undefined): string {
   const number = parsePhoneNumberFromString(e164);
   if (!number) return e164;
-  return number.country === readerRegion ? number.formatNational() : number.formatInternational();
+  const isLocal = readerRegion !== undefined && number.country === readerRegion;
+  return isLocal ? number.formatNational() : number.formatInternational();
 }
 
 export function regionOf(e164: string): string | undefined {
