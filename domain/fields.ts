@@ -1,3 +1,4 @@
+import moment from 'moment';
 import * as yup from 'yup';
 import { Refusal } from './refusal';
 import { cleanLine, cleanParagraphs, withoutSpaces } from './typedText';
@@ -5,7 +6,7 @@ import { cleanLine, cleanParagraphs, withoutSpaces } from './typedText';
 type OptionalText = yup.StringSchema<string | undefined>;
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)$/;
 const DOTTED_DOMAIN = /@.+\.[a-z0-9-]{2,}$/;
 const EMAIL_LENGTH = 254;
 const EMAIL_FORM = 'Enter an e-mail address like name@example.com.';
@@ -73,5 +74,6 @@ export function flagField(name: string): yup.BooleanSchema<boolean | undefined> 
 }
 
 export function isInstant(text: string): boolean {
-  return ISO_INSTANT.test(text) && !Number.isNaN(Date.parse(text));
+  // Date.parse would read February 30 as March 2.
+  return ISO_INSTANT.test(text) && moment(text, moment.ISO_8601).isValid();
 }
