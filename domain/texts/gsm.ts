@@ -1,4 +1,4 @@
-import { remove as removeAccents } from 'remove-accents';
+import latinize from 'latinize';
 
 // The alphabet of 3GPP TS 23.038. One character outside it more than doubles a text's parts.
 const GSM = /^[\n -_a-~£¥¤€§¡¿èéùìòàäöñüåøæßÇÉÄÖÑÜÅØÆ]*$/;
@@ -25,6 +25,10 @@ const LOOKALIKES: [RegExp, string][] = [
   [/[\p{Pd}−•·→]/u, '-'],
   [/[⁄∕÷]/, '/'],
   [/×/, 'x'],
+  [/Ə/, 'E'],
+  [/ə/, 'e'],
+  [/Ŋ/, 'N'],
+  [/ŋ/, 'n'],
   [/[°\s]/, ' '],
 ];
 
@@ -38,7 +42,7 @@ function foldCharacter(character: string): string {
   if (GSM.test(character)) return character;
   const lookalike = LOOKALIKES.find(([pattern]) => pattern.test(character));
   if (lookalike) return lookalike[1];
-  const plain = removeAccents(character.normalize('NFKD').replace(/\p{M}/gu, ''));
+  const plain = latinize(character.normalize('NFKD').replace(/\p{M}/gu, ''));
   if (plain !== character) return [...plain].map(foldCharacter).join('');
   return /\p{L}/u.test(character) ? '?' : GAP;
 }

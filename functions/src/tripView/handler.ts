@@ -3,6 +3,7 @@ import type { Request, Response } from 'express';
 import * as logger from 'firebase-functions/logger';
 import { unwrapRoute } from '../../../domain/routeSketch';
 import type { Clock } from '../../../domain/time';
+import { errorFacts } from '../log';
 import { PRIVATE_HEADERS } from './headers';
 import { notFoundPage, positionsPage, tripPage, unavailablePage } from './pages';
 import { viewAt, type SharedTrip } from './view';
@@ -54,7 +55,7 @@ export function createTripViewHandler({
     try {
       return (await find(path)) ?? { status: 404, type: 'html', body: notFoundPage(siteUrl) };
     } catch (error) {
-      logger.error('Trip View failed', error);
+      logger.error('trip_view_failed', errorFacts(error));
       return { status: 503, type: 'html', body: unavailablePage(siteUrl) };
     }
   }

@@ -45,7 +45,6 @@ function explain(view: View): string {
 
 export function Status({ view }: { view: View }): VNode {
   const { badge, icon, tone, news } = STAGES[view.stage];
-  const isOverdue = view.stage === 'overdue';
   return (
     <Card id="status" tone={tone}>
       <p class="badge">
@@ -56,12 +55,15 @@ export function Status({ view }: { view: View }): VNode {
         <bdi>{view.boater.fullName}</bdi> {news}
       </h1>
       <p>{explain(view)}</p>
-      {!isOverdue && <CallBoater view={view} />}
-      {!isOverdue && isOpen(view.trip) && (
-        <p class="quiet">
-          If you think they are in danger, do not wait. Call your emergency number and ask for the
-          coast guard.
-        </p>
+      {view.stage !== 'overdue' && (
+        <>
+          <CallBoater view={view} />
+          <p class="quiet">
+            {isOpen(view.trip)
+              ? 'If you think they are in danger, do not wait. Call your emergency number and ask for the coast guard.'
+              : 'This page is about this trip only. A newer plan has its own link.'}
+          </p>
+        </>
       )}
     </Card>
   );
