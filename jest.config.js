@@ -26,7 +26,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{domain,functions,web,scripts}/**/__tests__/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/{dev,domain,functions,web,scripts}/**/__tests__/*.test.{ts,tsx}'],
     },
     { ...onPhone, displayName: 'app', testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'] },
     {
