@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   'geolib',
   'get-port',
   'p-(limit|map|timeout)',
+  'latinize',
   'preact',
   'uuid',
   'yocto-queue',
