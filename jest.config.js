@@ -9,6 +9,7 @@ const UNTRANSPILED = [
   'p-(limit|map|timeout)',
   'latinize',
   'preact',
+  'plist',
   'uuid',
   'yocto-queue',
 ];
