@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DueAshore</string>
+    <string name="app_name">Due Ashore</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#6DBDF5</color>
+</resources>
