@@ -1,4 +1,4 @@
-import { METRES_PER_FOOT } from '../units';
+import { METRES_PER_FOOT, type Units } from '../units';
 
 export const LENGTH_UNITS = ['m', 'ft'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
@@ -45,4 +45,8 @@ export function formatLength({ lengthValue, lengthUnit }: Length, unit = lengthU
   if (unit === lengthUnit) return `${lengthValue} ${unit}`;
   const converted = unit === 'm' ? lengthValue * METRES_PER_FOOT : lengthValue / METRES_PER_FOOT;
   return `${Number(converted.toFixed(1))} ${unit}`;
+}
+
+export function lengthUnitFor(units: Units): LengthUnit {
+  return units === 'metric' ? 'm' : 'ft';
 }
