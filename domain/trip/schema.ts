@@ -1,6 +1,8 @@
 import * as yup from 'yup';
 import { flagField, idField, instantField, lineField, paragraphsField } from '../fields';
 import { LIMITS } from '../limits';
+import type { Clock } from '../time';
+import { returnTimeRefusal } from './timeline';
 import type { Place, PlanChoices, TripEnd, TripPlan } from './trip';
 
 const PEOPLE_RANGE = `People aboard must be a whole number from 1 to ${LIMITS.peopleAboard}.`;
@@ -34,6 +36,14 @@ export const planChoicesSchema: yup.ObjectSchema<PlanChoices> = yup.object({
     .required(PEOPLE_RANGE),
   notes: paragraphsField('Notes', LIMITS.notesLength),
 });
+
+/** The choices on New Plan, where the return time must also be in range right now. */
+export function newPlanSchema(clock: Clock): yup.ObjectSchema<PlanChoices> {
+  return planChoicesSchema.test('returnTime', ({ expectedReturnAt }, { createError }) => {
+    const refusal = returnTimeRefusal(Date.parse(expectedReturnAt), clock.now(), clock.now());
+    return !refusal || createError({ path: 'expectedReturnAt', message: refusal.message });
+  });
+}
 
 export const tripPlanSchema: yup.ObjectSchema<TripPlan> = planChoicesSchema.shape({
   id: idField('id'),
