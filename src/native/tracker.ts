@@ -12,11 +12,10 @@ function mayCallReady(): boolean {
 }
 
 export function createTracker(mayLocate: () => Promise<boolean>): Tracker {
-  /** Null once stopped. Undefined while the app is still finding out whether a trip is open. */
-  let wanted: TrackingNotice | null | undefined;
+  let wanted: TrackingNotice | undefined;
   let running: TrackingNotice | undefined;
   let lastChange = Promise.resolve();
-  const releaseTimers = keepTimersRunning(() => wanted !== null);
+  const releaseTimers = keepTimersRunning(() => wanted !== undefined);
 
   /** One change at a time, so that a slow start cannot undo the stop that followed it. */
   function inTurn(change: () => Promise<void>): Promise<void> {
@@ -49,7 +48,7 @@ export function createTracker(mayLocate: () => Promise<boolean>): Tracker {
   }
 
   function stop(): Promise<void> {
-    wanted = null;
+    wanted = undefined;
     releaseTimers();
     return inTurn(halt);
   }

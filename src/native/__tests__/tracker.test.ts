@@ -212,8 +212,6 @@ describe("Android's timers in the background", () => {
   });
 
   test('are not held between trips', async () => {
-    const { tracker, timersTask } = setUp();
-    await tracker.stop();
-    expect(await isPending(timersTask())).toBe(false);
+    expect(await isPending(setUp().timersTask())).toBe(false);
   });
 });
