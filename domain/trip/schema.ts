@@ -12,8 +12,12 @@ function angleField(name: string, bound: number): yup.NumberSchema<number> {
   return yup.number().typeError(message).min(-bound, message).max(bound, message).required(message);
 }
 
-export const placeSchema: yup.ObjectSchema<Place> = yup.object({
-  label: lineField('The place name', LIMITS.nameLength).required('Give this place a name.'),
+const placeNameField = lineField('The place name', LIMITS.nameLength);
+
+export const pinNameSchema = yup.object({ label: placeNameField });
+
+const placeSchema: yup.ObjectSchema<Place> = yup.object({
+  label: placeNameField.required('Give this place a name.'),
   lat: angleField('Latitude', 90),
   lon: angleField('Longitude', 180),
 });

@@ -1,0 +1,67 @@
+export const planning = {
+  home: {
+    title: 'Home',
+    goingOut: 'Going out?',
+    goingOutBody: 'Tell your contacts where you are going and when to expect you back.',
+    filePlan: 'File a plan',
+    openTrip: 'Open trip',
+    lastTrip: 'Last trip',
+  },
+  plan: {
+    title: 'New plan',
+    blockedTitle: 'Finish setting up first',
+    blockedBody: 'A plan needs your profile, a watercraft and someone to send it to.',
+    route: 'Route',
+    fromNow: '{{span}} from now',
+    inHours_one: 'In 1 hour',
+    inHours_other: 'In {{count}} hours',
+    pickTime: 'Pick a date and time',
+    people: 'People aboard',
+    fewerPeople: 'One person fewer',
+    morePeople: 'One person more',
+    notes: 'Notes for searchers (optional)',
+    notesPrompt: 'Who is aboard, what they are wearing, any medical needs',
+    notesHint: 'Anyone with the trip’s link can read these.',
+    review: 'Review plan',
+  },
+  place: {
+    start: { title: 'Start', choose: 'Choose the start', chosen: 'From {{place}}' },
+    destination: { title: 'Destination', choose: 'Choose the destination', chosen: 'To {{place}}' },
+    search: 'Search a place or type a position',
+    here: 'Use my current position',
+    backToStart: 'Back to the start',
+    dropPin: 'Drop a pin on the map',
+    typedPosition: 'Typed position',
+    nothingFound: 'No place by that name',
+    nothingFoundHint: 'Try a nearby harbour, or drop a pin.',
+    coverage:
+      'Search covers coastal harbours, bays and inlets, and needs no signal. For a lake or anywhere else, drop a pin or type a position like 47 40.83N 122 24.42W.',
+    credit:
+      'Places: Neaps tide database, from NOAA and from TICON-4, Kartverket and GeoNames (CC BY 4.0).',
+    noFix: 'Move into the open and try again, or search for the place.',
+    locationOff: {
+      title: 'Location is off',
+      message:
+        'Allow it in Settings to start from where you are. You can also search, or drop a pin.',
+    },
+    tapMap: 'Tap the map to drop a pin',
+    pinName: 'Name this place (optional)',
+    pinNameExample: 'e.g. North boat ramp',
+    usePin: 'Use this place',
+    noMap: 'Search and typed positions work without it.',
+    noMapWithPin: 'You can still use the position above.',
+    searchInstead: 'Search instead',
+  },
+  summary: {
+    title: 'Review',
+    endBy: 'End your trip by {{time}}',
+    needsSignal:
+      'After that, your contacts are alerted. Ending and extending both need signal, so allow time to find it.',
+    offline:
+      'You can submit now, but nobody gets the plan and no alert is armed until this phone finds signal.',
+    text: 'The text they get',
+    notes: 'On the trip page: {{notes}}',
+    readers: 'Who gets it',
+    submit: 'Submit plan',
+  },
+};

@@ -1,0 +1,118 @@
+import { readInput } from '../../../domain/fields';
+import { Refusal } from '../../../domain/refusal';
+import { roundUpToMinute, toInstant } from '../../../domain/time';
+import { isUnderway, newLocalTrip, type LocalTrip } from '../../../domain/trip/localTrip';
+import { planChoicesSchema } from '../../../domain/trip/schema';
+import { latestReturn, returnTimeRefusal } from '../../../domain/trip/timeline';
+import type { PlanChoices, TripPlan } from '../../../domain/trip/trip';
+import type { PreferenceStore } from '../../stores/preferenceStore';
+import type { TripStore } from '../../stores/tripStore';
+import type { Adapters } from '../../types/adapters';
+import { inBackground } from '../inBackground';
+import type { Recorder } from './recorder';
+import type { TripSync } from './tripSync';
+
+/** What the boater can do. Each resolves once it is stored, without waiting for signal or a fix. */
+export interface TripActions {
+  /** Replaces a plan that the server refused. Resolves to the new trip's id. */
+  file(choices: PlanChoices): Promise<string>;
+  /** "I'm OK, still out": ends the trip and files the same plan with a new return time. */
+  carryOn(trip: LocalTrip, returnAt: number): Promise<string>;
+  extend(tripId: string, returnAt: number): Promise<void>;
+  end(tripId: string, options: { cancelled: boolean }): Promise<void>;
+  /** Drops a plan that the server refused. */
+  discard(tripId: string): Promise<void>;
+  /** Starts recording a trip that was filed on another phone. */
+  trackHere(tripId: string): Promise<void>;
+}
+
+interface Dependencies extends Pick<Adapters, 'clock' | 'device'> {
+  preferences: PreferenceStore;
+  recorder: Recorder;
+  sync: TripSync;
+  trips: TripStore;
+}
+
+export function createTripActions(dependencies: Dependencies): TripActions {
+  const { clock, device, preferences, recorder, sync, trips } = dependencies;
+
+  async function addFix(tripId: string): Promise<void> {
+    if (await recorder.recordNow(tripId)) await sync.run();
+  }
+
+  function syncThenAddFix(tripId: string): void {
+    void sync.run();
+    void inBackground(addFix(tripId));
+  }
+
+  function planFrom(choices: PlanChoices): TripPlan {
+    const now = clock.now();
+    const clean = readInput(planChoicesSchema, choices);
+    const returnAt = roundUpToMinute(Date.parse(clean.expectedReturnAt));
+    const refusal = returnTimeRefusal(returnAt, now, now);
+    if (refusal) throw refusal;
+    return {
+      ...clean,
+      id: device.newId(),
+      expectedReturnAt: toInstant(returnAt),
+      submittedAt: toInstant(now),
+      timeZone: device.timeZone(),
+    };
+  }
+
+  /** One write closes the earlier trip and opens this one, so a crash cannot leave neither. */
+  async function open(plan: TripPlan, makeWay: (earlier: LocalTrip) => LocalTrip): Promise<string> {
+    await trips.update(all => {
+      const earlier = all.map(makeWay);
+      if (earlier.some(isUnderway)) throw new Refusal('trip_already_open');
+      return [...earlier, newLocalTrip(plan)];
+    });
+    syncThenAddFix(plan.id);
+    return plan.id;
+  }
+
+  const dropIfRefused = (trip: LocalTrip): LocalTrip =>
+    trip.refusal ? { ...trip, abandoned: true } : trip;
+
+  return {
+    async file(choices) {
+      const plan = planFrom(choices);
+      await open(plan, dropIfRefused);
+      await inBackground(preferences.set({ lastPlan: plan }));
+      return plan.id;
+    },
+
+    async carryOn({ plan: old }, returnAt) {
+      const plan = planFrom({ ...old, expectedReturnAt: toInstant(returnAt) });
+      const end = { tripId: old.id, endedAt: plan.submittedAt };
+      return open(plan, trip =>
+        trip.plan.id === old.id ? { ...trip, end, continuedAs: plan.id } : dropIfRefused(trip),
+      );
+    },
+
+    async extend(tripId, chosen) {
+      const now = clock.now();
+      const returnAt = roundUpToMinute(chosen);
+      if (returnAt > latestReturn(now)) throw new Refusal('return_too_late');
+      await trips.change(tripId, ({ plan }) => {
+        if (returnAt <= Math.max(now, Date.parse(plan.expectedReturnAt)))
+          throw new Refusal('return_not_later');
+        return { plan: { ...plan, expectedReturnAt: toInstant(returnAt) } };
+      });
+      void sync.run();
+    },
+
+    async end(tripId, { cancelled }) {
+      const endedAt = toInstant(clock.now());
+      await trips.change(tripId, ({ end }) => ({ end: end ?? { tripId, endedAt, cancelled } }));
+      syncThenAddFix(tripId);
+    },
+
+    discard: tripId => trips.change(tripId, dropIfRefused),
+
+    async trackHere(tripId) {
+      await trips.change(tripId, () => ({ tracked: true }));
+      syncThenAddFix(tripId);
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { LIMITS } from '../../../domain/limits';
+import { Refusal } from '../../../domain/refusal';
+import type { Clock } from '../../../domain/time';
+import { hasUnconfirmedEnd, type LocalTrip } from '../../../domain/trip/localTrip';
+import { mergeAnswer } from '../../../domain/trip/mergeAnswer';
+import type { Trip, TripEnd } from '../../../domain/trip/trip';
+import type { PointLog } from '../../stores/pointLog';
+import type { TripStore } from '../../stores/tripStore';
+import type { Call } from '../apiClient';
+import { isSignInLost } from '../signedInClient';
+
+/** Each sends one thing and stores the answer or refusal. It rejects if it should be sent again. */
+export interface TripRequests {
+  file(trip: LocalTrip): Promise<void>;
+  end(trip: LocalTrip & { end: TripEnd }): Promise<void>;
+  extend(trip: LocalTrip): Promise<void>;
+  upload(trip: LocalTrip): Promise<void>;
+  ask(tripId: string): Promise<void>;
+}
+
+interface Dependencies {
+  call: Call;
+  clock: Clock;
+  points: PointLog;
+  trips: TripStore;
+}
+
+export function createTripRequests({ call, clock, points, trips }: Dependencies): TripRequests {
+  const abandon = (tripId: string): Promise<void> =>
+    trips.change(tripId, () => ({ abandoned: true }));
+
+  /** Stores the answer. Returns the refusal if there was one. */
+  async function settle(tripId: string, request: Promise<Trip>): Promise<Refusal | undefined> {
+    try {
+      const answer = await request;
+      await trips.update(all => mergeAnswer(all, answer, clock.now()));
+      return undefined;
+    } catch (error) {
+      if (!(error instanceof Refusal) || isSignInLost(error)) throw error;
+      if (error.reason === 'trip_missing') await abandon(tripId);
+      return error;
+    }
+  }
+
+  async function ask(tripId: string): Promise<void> {
+    await settle(tripId, call('uploadPoints', { tripId, points: [] }));
+  }
+
+  return {
+    ask,
+
+    async file({ plan, newestPoint }) {
+      const ends = trips
+        .getState()
+        .filter(hasUnconfirmedEnd)
+        .map(trip => trip.end);
+      const refusal = await settle(
+        plan.id,
+        call('fileTrip', { ...plan, latest: newestPoint, ends }),
+      );
+      if (refusal) await trips.change(plan.id, () => ({ refusal: refusal.message }));
+    },
+
+    async end({ plan, server, end }) {
+      const { tripId, ...ending } = end;
+      const request = server ? call('endTrip', end) : call('fileTrip', { ...plan, ...ending });
+      const refusal = await settle(tripId, request);
+      // A trip that the server has stays armed until it says otherwise, so that End is never given up.
+      if (refusal && !server) await abandon(tripId);
+    },
+
+    async extend({ plan: { id: tripId, expectedReturnAt } }) {
+      const refusal = await settle(tripId, call('extendTrip', { tripId, expectedReturnAt }));
+      if (refusal?.reason === 'trip_alerted') await ask(tripId);
+    },
+
+    async upload({ plan: { id: tripId }, pointsUploaded, pointsRecorded, newestPoint: latest }) {
+      for (let from = pointsUploaded; from < pointsRecorded; from += LIMITS.pointsPerCall) {
+        const to = Math.min(from + LIMITS.pointsPerCall, pointsRecorded);
+        const batch = await points.read(tripId, from, to);
+        const refusal = await settle(
+          tripId,
+          call('uploadPoints', { tripId, points: batch, latest }),
+        );
+        if (refusal?.reason === 'trip_missing') return;
+        await trips.change(tripId, () => ({ pointsUploaded: to }));
+      }
+    },
+  };
+}
