@@ -1,0 +1,35 @@
+// Speaks every first-aid step into an MP3. Needs festival, its festvox-us-slt-hts voice, and lame.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { clipName, FIRST_AID_TOPICS } from '../src/i18n/en/firstAidTopics';
+
+const FOLDER = 'src/assets/audio';
+const VOICE = '(voice_cmu_us_slt_arctic_hts)';
+const SAMPLES_PER_SECOND = 32_000;
+/** A second and a half of 16-bit silence, as a breath before the clip loops. */
+const GAP = Buffer.alloc(SAMPLES_PER_SECOND * 3);
+
+function speak(text: string, file: string): void {
+  const speech = execFileSync(
+    'text2wave',
+    ['-eval', VOICE, '-otype', 'raw', '-F', String(SAMPLES_PER_SECOND)],
+    { input: text, maxBuffer: Infinity },
+  );
+  const rawMono = ['-r', '-s', String(SAMPLES_PER_SECOND / 1000), '-m', 'm'];
+  execFileSync('lame', ['--quiet', ...rawMono, '-b', '40', '-', file], {
+    input: Buffer.concat([speech, GAP]),
+    stdio: 'pipe',
+  });
+}
+
+const spoken = Object.fromEntries(
+  Object.entries(FIRST_AID_TOPICS).flatMap(([topic, { steps }]) =>
+    steps.map((text, index) => [clipName(topic, index + 1), text]),
+  ),
+);
+
+rmSync(`${FOLDER}/raw`, { recursive: true, force: true });
+mkdirSync(`${FOLDER}/raw`);
+for (const [clip, text] of Object.entries(spoken)) speak(text, `${FOLDER}/raw/${clip}.mp3`);
+// A test compares this record with the steps, and so notices audio that has gone stale.
+writeFileSync(`${FOLDER}/spoken.json`, `${JSON.stringify(spoken, null, 2)}\n`);
