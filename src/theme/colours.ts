@@ -8,7 +8,10 @@ export const lightColours = {
   header: '#0B2942',
   onHeader: '#FFFFFF',
   onHeaderMuted: '#BBD3E6',
-  wave: '#6DBDF5',
+
+  sky: '#DCEEFB',
+  sea: '#4FA3DF',
+  unpainted: '#E9EEF2',
 
   text: '#0F2233',
   muted: '#4C6073',
@@ -38,6 +41,9 @@ export const darkColours: Colours = {
   card: '#12263A',
   line: '#253D54',
   outline: '#6F879D',
+
+  sky: '#6C90AE',
+  sea: '#1F5C8C',
 
   text: '#EEF4F9',
   muted: '#A7BACB',

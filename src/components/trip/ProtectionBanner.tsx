@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatTimeFrom } from '../../../domain/time';
+import { armedAlertAt, type LocalTrip } from '../../../domain/trip/localTrip';
+import { namesReached, protectionOf, type Protection } from '../../../domain/trip/protection';
+import { useServices } from '../../context/ServicesContext';
+import { useNow } from '../../hooks/useNow';
+import type { Tone } from '../../theme/colours';
+import { Banner } from '../ui/Banner';
+import type { IconName } from '../ui/Icon';
+import { OwnTextButton } from './OwnTextButton';
+
+const LOOKS: Record<Protection, { tone: Tone; icon: IconName; offersOwnText?: boolean }> = {
+  protected: { tone: 'success', icon: 'shield-checkmark' },
+  notProtected: { tone: 'warning', icon: 'warning', offersOwnText: true },
+  refused: { tone: 'warning', icon: 'close-circle', offersOwnText: true },
+  textsFailing: { tone: 'warning', icon: 'chatbubble-ellipses', offersOwnText: true },
+  extensionUnconfirmed: { tone: 'warning', icon: 'time', offersOwnText: true },
+  endUnconfirmed: { tone: 'warning', icon: 'time', offersOwnText: true },
+  endOfUnfiledPlan: { tone: 'warning', icon: 'time', offersOwnText: true },
+  changeTooLate: { tone: 'danger', icon: 'alert-circle', offersOwnText: true },
+  alertDue: { tone: 'danger', icon: 'alert-circle' },
+  alertUnsent: { tone: 'danger', icon: 'alert-circle' },
+  alerted: { tone: 'danger', icon: 'alert-circle' },
+};
+
+export function ProtectionBanner({ trip }: { trip: LocalTrip }): ReactNode {
+  const { t } = useTranslation();
+  const { zone } = useServices().device;
+  const now = useNow();
+  const protection = protectionOf(trip, now);
+  const { tone, icon, offersOwnText } = LOOKS[protection];
+  const alertedAt = trip.server?.alertedAt;
+
+  const body = t(`protection.${protection}.body`, {
+    time: formatTimeFrom(now, alertedAt ? Date.parse(alertedAt) : armedAlertAt(trip), zone),
+    names: namesReached(trip).join(', '),
+    reason: trip.refusal,
+  });
+
+  return (
+    <Banner tone={tone} icon={icon} title={t(`protection.${protection}.title`)} body={body}>
+      {offersOwnText && <OwnTextButton trip={trip} />}
+    </Banner>
+  );
+}

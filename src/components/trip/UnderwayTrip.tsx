@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalTrip } from '../../../domain/trip/localTrip';
+import { useUser } from '../../context/ServicesContext';
+import { useRoutePoints } from '../../hooks/queries/useRoutePoints';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { PermissionWarning } from '../setup/TripPermissions';
+import { Card } from '../ui/Card';
+import { Screen } from '../ui/Screen';
+import { ContactTexts } from './ContactTexts';
+import { Countdown } from './Countdown';
+import { ProtectionBanner } from './ProtectionBanner';
+import { RouteCard } from './RouteCard';
+import { ShareRows } from './ShareRows';
+import { TrackingCard, TrackingWarnings } from './TrackingCard';
+
+export function UnderwayTrip({ trip, footer }: { trip: LocalTrip; footer: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { catchUp } = useUser();
+  const points = useRoutePoints(trip);
+  return (
+    <Screen footer={footer} onRefresh={catchUp}>
+      <ProtectionBanner trip={trip} />
+      <Card>
+        <Countdown plan={trip.plan} />
+      </Card>
+      <ConnectionBanner offlineBody={t('trip.offline')} />
+      <TrackingWarnings trip={trip} />
+      <RouteCard start={trip.plan.start} destination={trip.plan.destination} points={points} />
+      <TrackingCard trip={trip} />
+      <ContactTexts trip={trip} />
+      <PermissionWarning kind="notifications" />
+      <ShareRows trip={trip} />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useHeaderHeight } from '@react-navigation/elements';
+import type { ReactNode } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../../hooks/useAction';
+import type { Colours } from '../../theme/colours';
+import { GUTTER } from '../../theme/metrics';
+import { useStyles } from '../../theme/ThemeContext';
+
+interface Props {
+  children?: ReactNode;
+  /** Stays above the content while it scrolls. */
+  top?: ReactNode;
+  /** The main action. Stays under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** For content that fills the screen and does not scroll, such as a map. */
+export function FixedScreen({ children, top, footer }: Props): ReactNode {
+  const styles = useStyles(themedStyles);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={styles.frame}
+    >
+      {top && <View style={[styles.bar, styles.top]}>{top}</View>}
+      {children}
+      {footer && (
+        <View style={[styles.bar, styles.footer, { paddingBottom: 12 + bottom }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function useScrolling({ footer, onRefresh }: Props): ScrollViewProps {
+  const styles = useStyles(themedStyles);
+  const { bottom } = useSafeAreaInsets();
+  const { run, busy } = useAction(() => onRefresh?.());
+  return {
+    contentContainerStyle: [styles.content, !footer && { paddingBottom: GUTTER + bottom }],
+    keyboardShouldPersistTaps: 'handled',
+    refreshControl: onRefresh && <RefreshControl refreshing={busy} onRefresh={run} />,
+  };
+}
+
+export function Screen({ children, ...frame }: Props): ReactNode {
+  return (
+    <FixedScreen {...frame}>
+      <ScrollView {...useScrolling(frame)}>{children}</ScrollView>
+    </FixedScreen>
+  );
+}
+
+/** For lists that can be long: only the rows in view are drawn. */
+export function ListScreen<Item>({
+  top,
+  onRefresh,
+  ...list
+}: Pick<Props, 'top' | 'onRefresh'> & FlatListProps<Item>): ReactNode {
+  return (
+    <FixedScreen top={top}>
+      <FlatList {...useScrolling({ onRefresh })} {...list} />
+    </FixedScreen>
+  );
+}
+
+const themedStyles = (colours: Colours) =>
+  StyleSheet.create({
+    frame: { flex: 1, backgroundColor: colours.ground },
+    content: { gap: GUTTER, padding: GUTTER },
+    bar: {
+      gap: 8,
+      paddingHorizontal: GUTTER,
+      paddingVertical: 12,
+      backgroundColor: colours.card,
+      borderColor: colours.line,
+    },
+    top: { borderBottomWidth: 1 },
+    footer: { borderTopWidth: 1 },
+  });
