@@ -1,0 +1,111 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import Svg, { Circle, Polyline, Text } from 'react-native-svg';
+import type { Position } from '../../domain/position';
+import { sketchRoute, type Pixel } from '../../domain/routeSketch';
+import { useTheme } from '../../src/theme/ThemeContext';
+import type { NativeViews, PinMapProps, RouteMapProps } from '../../src/types/nativeViews';
+import { MARINA } from './boat';
+import type { SimulatedPhone } from './simulatedPhone';
+
+const DEGREES_PER_PIXEL = 0.0002;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+interface ChartProps {
+  phone: SimulatedPhone;
+  onUnavailable: () => void;
+  /** Is given how far east and north of the middle the tap was, in pixels. */
+  onTap?: (east: number, north: number) => void;
+  children: (size: Size) => ReactNode;
+}
+
+/** Blank water in place of Mapbox, and like Mapbox it cannot load without signal. */
+function Chart({ phone, onUnavailable, onTap, children }: ChartProps): ReactNode {
+  const { colours } = useTheme();
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const [loaded] = useState(phone.getState().signal === 'good');
+
+  useEffect(() => {
+    if (!loaded) onUnavailable();
+  }, [loaded, onUnavailable]);
+
+  const tap = ({ nativeEvent }: GestureResponderEvent): void =>
+    onTap?.(nativeEvent.locationX - size.width / 2, size.height / 2 - nativeEvent.locationY);
+
+  return (
+    <Pressable
+      aria-label="Map"
+      onPressIn={tap}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colours.primaryWash }]}
+    >
+      <Svg width={size.width} height={size.height}>
+        {children(size)}
+        <Text x={8} y={size.height - 8} fontSize={11} fontFamily="sans-serif" fill={colours.muted}>
+          Preview map
+        </Text>
+      </Svg>
+    </Pressable>
+  );
+}
+
+export function standInMaps(phone: SimulatedPhone): Pick<NativeViews, 'RouteMap' | 'PinMap'> {
+  function RouteMap({ onUnavailable, ...places }: RouteMapProps): ReactNode {
+    const { colours } = useTheme();
+    return (
+      <Chart phone={phone} onUnavailable={onUnavailable}>
+        {size => {
+          const { route, start, destination } = sketchRoute(places, { ...size, padding: 32 });
+          return (
+            <>
+              <Polyline
+                points={route.map(({ x, y }) => `${x},${y}`).join(' ')}
+                fill="none"
+                stroke={colours.primary}
+                strokeWidth={3}
+                strokeLinejoin="round"
+              />
+              <Marker at={destination} colour={colours.text} />
+              <Marker at={start} colour={colours.success} />
+              {route.slice(-1).map(last => (
+                <Marker key="last" at={last} colour={colours.primary} />
+              ))}
+            </>
+          );
+        }}
+      </Chart>
+    );
+  }
+
+  function PinMap({ centre = MARINA, pin, onPin, onUnavailable }: PinMapProps): ReactNode {
+    const { colours } = useTheme();
+    const pixelOf = ({ lat, lon }: Position, { width, height }: Size): Pixel => ({
+      x: width / 2 + (lon - centre.lon) / DEGREES_PER_PIXEL,
+      y: height / 2 - (lat - centre.lat) / DEGREES_PER_PIXEL,
+    });
+    return (
+      <Chart
+        phone={phone}
+        onUnavailable={onUnavailable}
+        onTap={(east, north) =>
+          onPin({
+            lat: centre.lat + north * DEGREES_PER_PIXEL,
+            lon: centre.lon + east * DEGREES_PER_PIXEL,
+          })
+        }
+      >
+        {size => pin && <Marker at={pixelOf(pin, size)} colour={colours.primary} />}
+      </Chart>
+    );
+  }
+
+  return { RouteMap, PinMap };
+}
+
+function Marker({ at, colour }: { at: Pixel; colour: string }): ReactNode {
+  return <Circle cx={at.x} cy={at.y} r={8} fill={colour} stroke="white" strokeWidth={3} />;
+}
