@@ -4,7 +4,7 @@ import type { Position } from '../../domain/position';
 import type { RoutePlaces } from '../../domain/routeSketch';
 
 interface RouteMap {
-  /** Shows the map once this route is on it. If that fails, the sketch shows through. */
+  /** Resolves once this route is on the map. Rejects if it, or the tiles under it, will not load. */
   draw(routeUrl: string): Promise<void>;
 }
 
@@ -17,6 +17,10 @@ function loadStylesheet(href: string): Promise<unknown> {
     const link = document.createElement('link');
     document.head.append(Object.assign(link, { rel: 'stylesheet', href, onload, onerror }));
   });
+}
+
+function eventOrError(map: MapboxMap, event: 'style.load' | 'idle'): Promise<unknown> {
+  return new Promise((resolve, reject) => map.once(event, resolve).once('error', reject));
 }
 
 function addRouteLayer(map: MapboxMap): void {
@@ -50,7 +54,7 @@ function frame(map: MapboxMap, { route, start, destination }: RoutePlaces): void
 }
 
 /** Rejects without WebGL or when the style will not load. */
-export async function openMap(container: HTMLElement, accessToken: string): Promise<RouteMap> {
+export async function openMap(container: HTMLElement, accessToken?: string): Promise<RouteMap> {
   await loadStylesheet('/assets/mapbox-gl.css');
   mapboxgl.workerUrl = '/assets/mapbox-gl-csp-worker.js';
   const isDark = matchMedia('(prefers-color-scheme: dark)').matches;
@@ -64,31 +68,33 @@ export async function openMap(container: HTMLElement, accessToken: string): Prom
     transformRequest: url => ({ url, referrerPolicy: 'strict-origin' }),
   });
 
-  let drawnUrl = '';
-  let markers: Marker[] = [];
-  let tileFailed = false;
-  let movedByReader = false;
-  map.on('error', () => (tileFailed = true));
-  map.on('movestart', event => (movedByReader ||= Boolean(event.originalEvent)));
-
-  await new Promise((resolve, reject) => map.on('style.load', resolve).on('error', reject));
+  await eventOrError(map, 'style.load');
   addRouteLayer(map);
 
+  let markers: Marker[] = [];
+  let movedByReader = false;
+  map.on('movestart', event => (movedByReader ||= Boolean(event.originalEvent)));
+
+  function show(places: RoutePlaces): void {
+    const coordinates = places.route.map(toLngLat);
+    map.getSource<GeoJSONSource>('route')?.setData({ type: 'LineString', coordinates });
+    if (!movedByReader) frame(map, places);
+    markers.forEach(marker => marker.remove());
+    markers = addMarkers(map, places);
+  }
+
+  let shownUrl = '';
+  let firstDrawing: Promise<unknown> | undefined;
   return {
     async draw(routeUrl) {
-      if (routeUrl === drawnUrl) return;
-      try {
-        const places: RoutePlaces = await (await fetch(routeUrl)).json();
-        const coordinates = places.route.map(toLngLat);
-        map.getSource<GeoJSONSource>('route')?.setData({ type: 'LineString', coordinates });
-        markers.forEach(marker => marker.remove());
-        markers = addMarkers(map, places);
-        if (!movedByReader) frame(map, places);
-        await map.once('idle');
-        drawnUrl = routeUrl;
-      } finally {
-        container.classList.toggle('drawn', drawnUrl === routeUrl && !tileFailed);
+      if (routeUrl !== shownUrl) {
+        const response = await fetch(routeUrl);
+        show(await response.json());
+        shownUrl = routeUrl;
       }
+      // A map that has drawn once is worth keeping, even if a later tile fails.
+      firstDrawing ??= eventOrError(map, 'idle');
+      await firstDrawing;
     },
   };
 }

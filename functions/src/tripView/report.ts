@@ -52,15 +52,15 @@ export function boaterPhone({ boater }: View): string {
 
 export function describeAccuracy({ accuracyM }: TrackPoint, units: Units): string {
   const distance = formatDistance(accuracyM, units);
-  return accuracyM > PRECISE_WITHIN_M ? `Approximate, within ${distance}` : `Within ${distance}`;
+  return accuracyM > PRECISE_WITHIN_M
+    ? `Approximate, within ${distance}`
+    : `Accurate to ${distance}`;
 }
 
 export function positionFacts(view: View): Fact[] {
   const last = view.points.at(-1);
   if (!last) return keyFact('Last position', ['No position received']);
   const at = Date.parse(last.recordedAt);
-  const battery =
-    last.batteryPct === undefined ? '' : ` Phone battery was ${Math.round(last.batteryPct)}%.`;
   const isReadOut = view.stage === 'overdue';
   return [
     ...keyFact('Last position', [formatPosition(last), isReadOut && spokenPosition(last)]),
@@ -68,7 +68,8 @@ export function positionFacts(view: View): Fact[] {
       `${formatDuration(view.now - at)} ago`,
       dayAndTime(view, last.recordedAt),
       isReadOut && view.zone(at).label !== 'UTC' && formatDayAndTime(at, UTC),
-      `${describeAccuracy(last, view.boater.units)}.${battery}`,
+      describeAccuracy(last, view.boater.units),
+      last.batteryPct !== undefined && `Phone battery ${Math.round(last.batteryPct)}%`,
     ]),
   ];
 }
@@ -106,12 +107,15 @@ function equipmentFacts({ trip: { watercraft: craft }, showsWhereabouts }: View)
   return [
     ...fact('Vehicle at the launch', showsWhereabouts ? vehicle : []),
     ...fact('Radio and beacon', [
-      craft.radios?.map(radio => RADIO_NAMES[radio]).join(', '),
+      ...(craft.radios ?? []).map(radio => RADIO_NAMES[radio]),
       craft.callSign && `Call sign ${craft.callSign}`,
       craft.mmsi && `MMSI ${craft.mmsi}`,
       craft.beaconId && `Beacon ID ${craft.beaconId}`,
     ]),
-    ...fact('Safety gear', [craft.safetyGear?.map(gear => GEAR_NAMES[gear]).join(', ')]),
+    ...fact(
+      'Safety gear',
+      (craft.safetyGear ?? []).map(gear => GEAR_NAMES[gear]),
+    ),
   ];
 }
 

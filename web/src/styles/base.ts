@@ -52,6 +52,7 @@ export const BASE_STYLES = css`
       1.0625rem/1.45 system-ui,
       sans-serif;
     overflow-wrap: anywhere;
+    text-wrap: pretty;
     -webkit-text-size-adjust: 100%;
   }
   header {

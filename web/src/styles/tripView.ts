@@ -19,8 +19,14 @@ export const TRIP_VIEW_STYLES = css`
     font-weight: 700;
   }
   .badge + h1,
-  h1 + p {
+  .card > .when {
     margin-top: 6px;
+  }
+  .card > h2 + .quiet {
+    margin-top: 2px;
+  }
+  .when {
+    font-size: 1.1875rem;
   }
   .green {
     --tone: var(--green);
@@ -106,6 +112,9 @@ export const TRIP_VIEW_STYLES = css`
     font-weight: 700;
     line-height: 1.3;
   }
+  .angle {
+    white-space: nowrap;
+  }
   .notice {
     padding: 12px;
     border-radius: 8px;
@@ -171,7 +180,7 @@ export const TRIP_VIEW_STYLES = css`
     }
     dl > div {
       display: grid;
-      grid-template-columns: 9em 1fr;
+      grid-template-columns: 12em 1fr;
     }
     dd {
       grid-column: 2;

@@ -22,7 +22,8 @@ test('the report, whole and in the order in which rescue services ask', () => {
         '48 min ago',
         'Sat Jun 12, 5:12 PM PDT',
         'Sun Jun 13, 12:12 AM UTC',
-        'Within 8 m. Phone battery was 34%.',
+        'Accurate to 8 m',
+        'Phone battery 34%',
       ],
     ],
     ['People aboard', ['2']],
@@ -43,7 +44,7 @@ test('the report, whole and in the order in which rescue services ask', () => {
       'Radio and beacon',
       ['Handheld VHF', 'Call sign WDA1234', 'MMSI 338123456', 'Beacon ID 2DCE84C3A2FFBFF'],
     ],
-    ['Safety gear', ['Life jackets, Flares, Whistle or horn']],
+    ['Safety gear', ['Life jackets', 'Flares', 'Whistle or horn']],
   ]);
 });
 
@@ -71,12 +72,12 @@ test('a 10:00 fix seen at 14:00 is four hours old', () => {
 
 test('a fix good to 3,000 m is marked approximate', () => {
   const shared = sharedTrip({}, [{ ...lastPoint, accuracyM: 3000, batteryPct: undefined }]);
-  expect(reportOn(shared).Recorded).toContain('Approximate, within 3 km.');
+  expect(reportOn(shared).Recorded).toContain('Approximate, within 3 km');
 });
 
 test('a flat battery is reported, not left out', () => {
   const shared = sharedTrip({}, [{ ...lastPoint, batteryPct: 0 }]);
-  expect(reportOn(shared).Recorded.at(-1)).toContain('battery was 0%');
+  expect(reportOn(shared).Recorded).toContain('Phone battery 0%');
 });
 
 test('with no position the report says so', () => {

@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
-import { formatPosition } from '../../../../domain/position';
+import { formatPosition, PRECISE_WITHIN_M } from '../../../../domain/position';
 import type { TrackPoint } from '../../../../domain/trip/trip';
 import { dayAndTime, describeAccuracy } from '../report';
 import type { View } from '../view';
@@ -17,7 +17,9 @@ export function PositionList({ view, points }: { view: View; points: TrackPoint[
         <li>
           <p>{formatPosition(point)}</p>
           <p class="quiet">
-            {dayAndTime(view, point.recordedAt)}. {describeAccuracy(point, view.boater.units)}.
+            {dayAndTime(view, point.recordedAt)}
+            {point.accuracyM > PRECISE_WITHIN_M &&
+              `. ${describeAccuracy(point, view.boater.units)}`}
           </p>
         </li>
       ))}

@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import { mapLink } from '../../../../domain/texts/phrases';
+import { formatDayAndTime } from '../../../../domain/time';
 import { isOpen } from '../../../../domain/trip/trip';
 import { describeLook } from '../../../../domain/watercraft/describe';
 import { craftFacts, planFacts, positionFacts, reportFacts, reportMailLink } from '../report';
@@ -42,6 +43,7 @@ export function OverdueSections({ view, mapboxToken }: Props): VNode {
     <>
       <Steps view={view} />
       <Card id="report" title="Report to read out">
+        <p class="quiet">As of {formatDayAndTime(view.now, view.zone)}</p>
         <Facts facts={reportFacts(view)} />
         <Button href={reportMailLink(view)} icon="mail" label="E-mail this report" />
       </Card>

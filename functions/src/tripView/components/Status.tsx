@@ -18,43 +18,48 @@ const STAGES: Record<Stage, { badge: string; icon: IconName; tone: Tone; news: s
   cancelled: { badge: 'Trip cancelled', icon: 'check', tone: 'green', news: 'did not go out' },
 };
 
+const NOTHING_TO_DO = 'There is nothing you need to do.';
+
 export function statusTitle({ stage, boater }: View): string {
   return `${STAGES[stage].badge}: ${boater.fullName}`;
 }
 
-function explain(view: View): string {
+function explain(view: View): { when: string; advice?: string } {
   const { trip, now, zone } = view;
   const time = (at: Instant): string => formatTimeFrom(now, Date.parse(at), zone);
   const due = `Due back ${time(trip.expectedReturnAt)}`;
-  const alert = `If they have not checked in by ${time(trip.alertAt)}, their emergency contacts will be texted.`;
-  const finished = `${time(trip.endedAt ?? trip.createdAt)}. ${trip.alertedAt ? STAND_DOWN : 'There is nothing you need to do.'}`;
+  const end = time(trip.endedAt ?? trip.createdAt);
+  const alert = `Unless they check in by ${time(trip.alertAt)}, their emergency contacts will be texted.`;
+  const afterwards = trip.alertedAt ? STAND_DOWN : NOTHING_TO_DO;
 
   switch (view.stage) {
     case 'underway':
-      return `${due}. There is nothing you need to do. ${alert}`;
+      return { when: due, advice: `${NOTHING_TO_DO} ${alert}` };
     case 'late':
-      return `${due}, ${lateness(view)} ago. Try calling them. ${alert}`;
+      return { when: due, advice: `That was ${lateness(view)} ago, so try calling them. ${alert}` };
     case 'overdue':
-      return `${due}, ${lateness(view)} ago.`;
+      return { when: due };
     case 'ended':
-      return `Ended ${finished}`;
+      return { when: `Ended ${end}`, advice: afterwards };
     case 'cancelled':
-      return `Cancelled ${finished}`;
+      return { when: `Cancelled ${end}`, advice: afterwards };
   }
 }
 
 export function Status({ view }: { view: View }): VNode {
   const { badge, icon, tone, news } = STAGES[view.stage];
+  const { when, advice } = explain(view);
   return (
     <Card id="status" tone={tone}>
       <p class="badge">
         <Icon name={icon} />
-        {badge}
+        {view.stage === 'overdue' ? `${badge} by ${lateness(view)}` : badge}
       </p>
       <h1 tabIndex={-1}>
         <bdi>{view.boater.fullName}</bdi> {news}
       </h1>
-      <p>{explain(view)}</p>
+      <p class="when">{when}</p>
+      {advice && <p>{advice}</p>}
       {view.stage !== 'overdue' && (
         <>
           <CallBoater view={view} />

@@ -18,7 +18,7 @@ function CallForHelp({ view }: { view: View }): VNode {
       <Button href={`tel:${number}`} icon="phone" label={`Call ${number}`} look="emergency" />
       <p class="quiet">
         {region && known
-          ? `${COUNTRY_NAMES.of(region)}: ${number}. If you are in another country, call its emergency number.`
+          ? `This is for their phone's country (${COUNTRY_NAMES.of(region)}). If you are elsewhere, call your own emergency number.`
           : '112 works from mobile phones in many countries. If you know your own emergency number, call that.'}
       </p>
     </>

@@ -1,0 +1,123 @@
+import { instantAt, lastPoint, TOKEN } from '../../domain/texts/__tests__/sampleTrip';
+import { sharedTrip } from '../../functions/src/tripView/__tests__/sharedTrip';
+import { serveTripView } from '../../functions/src/tripView/__tests__/site';
+import { axeViolations } from './support/axe';
+import { launchChromium } from './support/chromium';
+import { answerMapbox, MAPBOX_TOKEN } from './support/mapbox';
+
+const site = serveTripView();
+let page;
+
+const mapIsDrawn = () => page.locator('#map').waitFor();
+const whatShows = async () => ({
+  map: await page.isVisible('#map'),
+  sketch: await page.isVisible('.sketch'),
+});
+
+async function openUntilMapFails() {
+  const gaveUp = page.waitForEvent('console', message => message.text().startsWith('No map'));
+  await page.goto(site.link);
+  await gaveUp;
+}
+
+async function boatMoves() {
+  site.shared = sharedTrip({
+    lastPoint: { ...lastPoint, lat: 47.9, recordedAt: instantAt('17:55') },
+  });
+  await page.evaluate('dispatchEvent(new Event("online"))');
+}
+
+beforeEach(() => {
+  site.mapboxToken = MAPBOX_TOKEN;
+});
+
+describe('with WebGL', () => {
+  const newPage = launchChromium();
+  beforeEach(async () => {
+    page = await newPage();
+  });
+
+  describe('when Mapbox answers', () => {
+    let requests, errors;
+    beforeEach(async () => {
+      errors = [];
+      page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+      requests = await answerMapbox(page);
+      await page.goto(site.link);
+      await mapIsDrawn();
+    });
+
+    test('check 9: the map marks the start, the destination and the last position', async () => {
+      for (const name of ['Start', 'Destination', 'Last position']) {
+        expect(await page.locator('#map').getByRole('img', { name }).isVisible()).toBe(true);
+      }
+    });
+
+    test('the content security policy refuses nothing that the map needs', () => {
+      expect(errors).toEqual([]);
+    });
+
+    test('the map has no accessibility violations', async () => {
+      expect(await axeViolations(page)).toEqual([]);
+    });
+
+    test("Mapbox is never told the trip's link", async () => {
+      const sent = await Promise.all(
+        requests.map(async request => [
+          request.url(),
+          await request.allHeaders(),
+          request.postData(),
+        ]),
+      );
+      expect(JSON.stringify(sent)).toContain('.vector.pbf');
+      expect(JSON.stringify(sent)).not.toContain(TOKEN);
+    });
+
+    test('a refresh moves the last position on the map', async () => {
+      const marker = name => page.locator('#map').getByRole('img', { name });
+      const oldMarker = await marker('Last position').elementHandle();
+      await boatMoves();
+      await oldMarker.waitForElementState('hidden');
+      const [last, start] = [
+        await marker('Last position').boundingBox(),
+        await marker('Start').boundingBox(),
+      ];
+      expect(last.y).toBeLessThan(start.y);
+    });
+
+    test('a map that cannot get the newer route gives way to the sketch', async () => {
+      await page.route('**/route?*', route => route.abort());
+      await boatMoves();
+      await page.locator('#map').waitFor({ state: 'hidden' });
+      expect(await whatShows()).toEqual({ map: false, sketch: true });
+    });
+  });
+
+  test.each([
+    ['style', '/styles/'],
+    ['tiles', '.vector.pbf'],
+  ])("check 9: without the map's %s, the sketch shows the route", async (_, failing) => {
+    await answerMapbox(page, { failing });
+    await openUntilMapFails();
+    expect(await whatShows()).toEqual({ map: false, sketch: true });
+  });
+
+  test('without a token, nothing of Mapbox is loaded', async () => {
+    site.mapboxToken = undefined;
+    const urls = [];
+    page.on('request', request => urls.push(request.url()));
+    await page.goto(site.link, { waitUntil: 'networkidle' });
+    expect(urls.filter(url => url.includes('map'))).toEqual([]);
+  });
+});
+
+describe('without WebGL', () => {
+  const newPage = launchChromium(['--disable-3d-apis']);
+
+  test('check 9: the sketch shows the route', async () => {
+    page = await newPage();
+    await answerMapbox(page);
+    await openUntilMapFails();
+    expect(await whatShows()).toEqual({ map: false, sketch: true });
+  });
+});
