@@ -18,6 +18,8 @@ export function readInput<Value>(schema: yup.Schema<Value>, input: unknown): Val
       .typeError('The request must be an object.')
       .validateSync(input ?? {}, { stripUnknown: true });
   } catch (error) {
+    // yup's own casts throw this on an object such as {"toString": 1}.
+    if (error instanceof TypeError) throw new Refusal('invalid_input');
     throw yup.ValidationError.isError(error) ? new Refusal('invalid_input', error.message) : error;
   }
 }
