@@ -1,5 +1,5 @@
 import { Camera, LineLayer, ShapeSource } from '@rnmapbox/maps';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { unwrapRoute } from '../../../domain/routeSketch';
 import { useTheme } from '../../theme/ThemeContext';
 import type { RouteMapProps } from '../../types/nativeViews';
@@ -13,7 +13,7 @@ type Props = RouteMapProps & { startMapbox: StartMapbox };
 /** Deeper at the foot, where Mapbox's logo and credits are. */
 const PADDING = { paddingTop: 28, paddingRight: 28, paddingBottom: 44, paddingLeft: 28 };
 
-export const RouteMap = memo(function RouteMap(props: Props): ReactElement {
+export function RouteMap(props: Props): ReactElement {
   const { colours } = useTheme();
   const { route, start, destination } = unwrapRoute(props);
   const last = route.at(-1);
@@ -45,4 +45,4 @@ export const RouteMap = memo(function RouteMap(props: Props): ReactElement {
       {last && <MapDot id="last" at={last} radius={8} fill={colours.primary} ring={colours.card} />}
     </BaseMap>
   );
-});
+}
