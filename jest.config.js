@@ -6,7 +6,7 @@ const UNTRANSPILED = [
   '@?firebase',
   'geolib',
   'get-port',
-  'p-(limit|map|timeout)',
+  'p-(limit|map)',
   'latinize',
   'preact',
   'plist',
