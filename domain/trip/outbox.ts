@@ -2,10 +2,10 @@ import { DAY, MINUTE, SECOND } from '../time';
 import type { AlertKind } from './trip';
 
 /** Every sender settles within this time. */
-export const SEND_TIMEOUT = 15 * SECOND;
+export const SEND_TIMEOUT = 12 * SECOND;
 
 /** Outlasts a send, yet runs out before the next sweep if the sender has died. */
-export const LEASE = 45 * SECOND;
+const LEASE = 45 * SECOND;
 
 const RETRY_MINUTES = [1, 5, 15];
 const VITAL_RETRY_MINUTES = 15;

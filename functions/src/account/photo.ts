@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import sharp from 'sharp';
 import { LIMITS } from '../../../domain/limits';
 import { Refusal } from '../../../domain/refusal';
 import type { PhotoRecord } from '../store/documents';
@@ -12,8 +13,6 @@ const LARGEST_STORED = 1_000_000;
 const QUALITY = { usual: 80, lower: 40 };
 
 async function toJpeg(original: Buffer, quality: number): Promise<Buffer> {
-  // Loaded on first use, so that the other functions start without it.
-  const { default: sharp } = await import('sharp');
   try {
     const image = sharp(original, { failOn: 'error' });
     if (!FORMATS.includes((await image.metadata()).format)) throw new Error('Not a photo.');

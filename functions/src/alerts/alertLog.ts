@@ -8,7 +8,7 @@ import { oldestFirst } from '../store/reads';
 export function describeFailure(error: unknown): string {
   const { code, smtpStatus } = errorFacts(error);
   if (smtpStatus) return `The gateway refused it (${smtpStatus}).`;
-  return code === 'ETIMEDOUT' ? 'The gateway timed out.' : 'The gateway could not be reached.';
+  return code === 'EABORT' ? 'The gateway timed out.' : 'The gateway could not be reached.';
 }
 
 export async function readAlertLog(trip: TripRef): Promise<AlertLog[]> {

@@ -1,7 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { MINUTE, toInstant } from '../../../domain/time';
-import { SEND_TIMEOUT } from '../../../domain/trip/outbox';
+import { SECOND, toInstant } from '../../../domain/time';
 import type { AlertKind } from '../../../domain/trip/trip';
 import type { Dependencies } from '../dependencies';
 import { lastSweepRef, ownerOf, tripsOf, type TripRef } from '../store/documents';
@@ -11,7 +10,7 @@ import { deliver } from './delivery';
 const PAGE_SIZE = 250;
 
 /** Leaves time for the last sends to finish before the next sweep is due. */
-const TAKES_WORK_FOR = MINUTE - SEND_TIMEOUT;
+const TAKES_WORK_FOR = 45 * SECOND;
 
 async function* inPages(query: Query): AsyncGenerator<QueryDocumentSnapshot> {
   let page = await query.limit(PAGE_SIZE).get();

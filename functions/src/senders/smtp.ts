@@ -1,7 +1,4 @@
 import { createTransport } from 'nodemailer';
-import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
-import { SECOND } from '../../../domain/time';
 import { SEND_TIMEOUT } from '../../../domain/trip/outbox';
 import type { MailSender } from './senders';
 
@@ -18,44 +15,24 @@ export interface SmtpSender extends MailSender {
   close(): void;
 }
 
-const LONGEST_SILENCE = 10 * SECOND;
-const LONGEST_QUEUE = SEND_TIMEOUT - LONGEST_SILENCE;
-
-function timeOut(): never {
-  throw Object.assign(new Error('The mail server took too long.'), { code: 'ETIMEDOUT' });
-}
-
-export function createSmtpSender({
-  host,
-  port,
-  login,
-  from,
-  connections,
-}: SmtpSettings): SmtpSender {
+export function createSmtpSender(settings: SmtpSettings): SmtpSender {
+  const { host, port, login, from, connections } = settings;
   const pool = createTransport({
     pool: true,
     maxConnections: connections,
-    maxRequeues: 1,
     host,
     port,
     auth: login,
     requireTLS: login !== undefined,
-    dnsTimeout: LONGEST_SILENCE,
-    connectionTimeout: LONGEST_SILENCE,
-    greetingTimeout: LONGEST_SILENCE,
-    socketTimeout: LONGEST_SILENCE,
+    // A connection that sat idle while the function had no CPU may have been dropped unnoticed.
+    idleTimeout: SEND_TIMEOUT,
   });
-  // Mail waits here and not in the pool's own queue, which would send it long after we gave up.
-  const onFreeConnection = pLimit(connections);
 
   return {
     async send(address, subject, text) {
-      const queuedAt = performance.now();
-      const sending = onFreeConnection(() => {
-        if (performance.now() - queuedAt > LONGEST_QUEUE) timeOut();
-        return pool.sendMail({ from, to: { name: '', address }, subject, text });
-      });
-      await pTimeout(sending, { milliseconds: SEND_TIMEOUT, fallback: timeOut });
+      // The signal also empties the queue or cuts the connection, so nothing goes after we gave up.
+      const signal = AbortSignal.timeout(SEND_TIMEOUT);
+      await pool.sendMail({ from, to: { name: '', address }, subject, text, signal });
     },
     close: () => pool.close(),
   };
