@@ -1,6 +1,14 @@
-import { cpSync, mkdtempSync, openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '../../domain/time';
 import { DEV_HOST, DEV_PROJECT } from '../addresses';
@@ -26,6 +34,7 @@ export function createProjectFolder(onStop: OnStop): string {
   requireTool('java', 'Java 17 or later, which the Firestore emulator runs on');
   const folder = mkdtempSync(join(tmpdir(), 'due-ashore-'));
   onStop(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
+  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
   return folder;
 }
 

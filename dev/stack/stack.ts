@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { context, type BuildContext } from 'esbuild';
 import express, { type Express } from 'express';
 import { functionsBundle } from '../../scripts/functionsBundle';
@@ -43,7 +43,6 @@ async function buildFunctions(folder: string, onStop: OnStop): Promise<BuildCont
   const manifest = { main: 'index.js', engines: { node: '20' }, dependencies };
   mkdirSync(join(folder, 'functions'));
   writeFileSync(join(folder, 'functions/package.json'), JSON.stringify(manifest));
-  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
 
   const build = await context(
     functionsBundle('dev/server/index.ts', join(folder, 'functions/index.js')),
