@@ -7,7 +7,7 @@ export interface RoutePlaces {
   destination: Position;
 }
 
-export interface Frame {
+interface Frame {
   width: number;
   height: number;
   padding: number;
@@ -18,7 +18,7 @@ export interface Pixel {
   y: number;
 }
 
-export interface RouteSketch {
+interface RouteSketch {
   route: Pixel[];
   start: Pixel;
   destination: Pixel;

@@ -4,6 +4,7 @@ import { BASE_STYLES } from './src/styles/base';
 
 rmSync('dist', { recursive: true, force: true });
 cpSync('public', 'dist', { recursive: true });
+cpSync('../scripts/phone/icon.svg', 'dist/icon.svg');
 
 // Splitting keeps Mapbox, which is most of the weight, out of the script that every visit loads.
 buildSync({

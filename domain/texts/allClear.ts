@@ -2,7 +2,7 @@ import { formatDayAndTime, type Instant } from '../time';
 import type { Message, TripFacts } from './facts';
 import { toMessage } from './message';
 
-export type Outcome =
+type Outcome =
   | { kind: 'arrived' | 'cancelled'; endedAt: Instant }
   | { kind: 'still_out'; expectedReturnAt: Instant };
 

@@ -1,12 +1,11 @@
 import { regionOf } from '../phone';
-import { formatPosition } from '../position';
 import { formatDuration } from '../time';
 import type { TrackPoint } from '../trip/trip';
 import { describeWatercraft } from '../watercraft/describe';
 import { emergencyNumber } from './emergencyNumber';
 import type { Message, TripFacts } from './facts';
 import { toMessage } from './message';
-import { describeFix, describeRoute, dueTime, phoneFor } from './phrases';
+import { describeFix, describeRoute, dueTime, phoneFor, placeDetails } from './phrases';
 
 interface AtSending {
   lastPoint?: TrackPoint;
@@ -15,7 +14,7 @@ interface AtSending {
 
 function positionLine({ plan, zone }: TripFacts, { lastPoint, now }: AtSending): string {
   if (!lastPoint) {
-    return `No position received. Left from ${plan.start.label}, ${formatPosition(plan.start)}`;
+    return `No position received. Left from ${placeDetails(plan.start).join(', ')}`;
   }
   const age = formatDuration(now - Date.parse(lastPoint.recordedAt));
   return `Last position ${describeFix(lastPoint, now, zone)}, ${age} before this text`;

@@ -1,7 +1,7 @@
 import { formatPhone, regionOf } from '../phone';
 import { formatPosition, PRECISE_WITHIN_M, type Position } from '../position';
 import { formatDayAndTime, formatTimeFrom, type Zone } from '../time';
-import { isRoundTrip, type PlanChoices, type TrackPoint } from '../trip/trip';
+import { isRoundTrip, type Place, type PlanChoices, type TrackPoint } from '../trip/trip';
 import { formatDistance } from '../units';
 import type { TripFacts } from './facts';
 
@@ -16,6 +16,11 @@ export function mapLink({ lat, lon }: Position): string {
 /** The boater's number as this reader would dial it. */
 export function phoneFor(boater: TripFacts['boater'], readerPhone: string): string {
   return formatPhone(boater.phone, regionOf(readerPhone));
+}
+
+/** Its label and its position. A dropped pin is labelled with its position, which is given once. */
+export function placeDetails(place: Place): string[] {
+  return [...new Set([place.label, formatPosition(place)])];
 }
 
 export function describeRoute(plan: Pick<PlanChoices, 'start' | 'destination'>): string {

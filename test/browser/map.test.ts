@@ -1,13 +1,13 @@
 import { instantAt, lastPoint, TOKEN } from '../../domain/texts/__tests__/sampleTrip';
 import { sharedTrip } from '../../functions/src/tripView/__tests__/sharedTrip';
 import { serveTripView } from '../../functions/src/tripView/__tests__/site';
-import { axeViolations } from './support/axe';
 import { launchChromium } from './support/chromium';
 import { answerMapbox, MAPBOX_TOKEN } from './support/mapbox';
 
 const site = serveTripView();
 let page;
 
+const refresh = () => page.evaluate('dispatchEvent(new Event("online"))');
 const mapIsDrawn = () => page.locator('#map').waitFor();
 const whatShows = async () => ({
   map: await page.isVisible('#map'),
@@ -24,7 +24,7 @@ async function boatMoves() {
   site.shared = sharedTrip({
     lastPoint: { ...lastPoint, lat: 47.9, recordedAt: instantAt('17:55') },
   });
-  await page.evaluate('dispatchEvent(new Event("online"))');
+  await refresh();
 }
 
 beforeEach(() => {
@@ -57,8 +57,16 @@ describe('with WebGL', () => {
       expect(errors).toEqual([]);
     });
 
-    test('the map has no accessibility violations', async () => {
-      expect(await axeViolations(page)).toEqual([]);
+    test("Mapbox is told the site's origin, so that its token can be restricted to it", async () => {
+      const tile = requests.find(request => request.url().includes('.vector.pbf'));
+      expect(await tile.headerValue('referer')).toBe(`${site.origin}/`);
+    });
+
+    test('the map outlives a change of status', async () => {
+      site.shared = sharedTrip({ status: 'ended', endedAt: instantAt('18:00') });
+      await refresh();
+      await page.getByText('Trip ended').waitFor();
+      expect(await page.isVisible('#map canvas')).toBe(true);
     });
 
     test("Mapbox is never told the trip's link", async () => {
@@ -100,6 +108,14 @@ describe('with WebGL', () => {
     await answerMapbox(page, { failing });
     await openUntilMapFails();
     expect(await whatShows()).toEqual({ map: false, sketch: true });
+  });
+
+  test('a round trip with no position yet has a map of its start', async () => {
+    site.shared = sharedTrip({ destination: site.shared.trip.start }, []);
+    await answerMapbox(page);
+    await page.goto(site.link);
+    await mapIsDrawn();
+    expect(await page.locator('#map').getByRole('img').getAttribute('aria-label')).toBe('Start');
   });
 
   test('without a token, nothing of Mapbox is loaded', async () => {

@@ -5,6 +5,7 @@ import { formatDayAndTime, HOUR, MINUTE, toInstant } from '../../domain/time';
 import { sentMessages, serverNow, signUp } from '../support/stack';
 import { axeViolations } from './support/axe';
 import { launchChromium } from './support/chromium';
+import { answerMapbox } from './support/mapbox';
 
 const newPage = launchChromium();
 const tripId = randomUUID();
@@ -41,6 +42,7 @@ afterAll(() => call('endTrip', { tripId, endedAt: toInstant(now) }));
 
 async function openLink(options) {
   const page = await newPage(options);
+  await answerMapbox(page);
   await page.goto(link);
   return page;
 }
@@ -68,8 +70,10 @@ describe.each([
   });
 });
 
-test('check 9: the page has no accessibility violations', async () => {
-  expect(await axeViolations(await openLink())).toEqual([]);
+test('check 9: the page and its map have no accessibility violations', async () => {
+  const page = await openLink();
+  await page.locator('#map').waitFor();
+  expect(await axeViolations(page)).toEqual([]);
 });
 
 test('the page leads to the privacy page', async () => {

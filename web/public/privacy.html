@@ -61,7 +61,8 @@
           <li>
             <strong>Anyone with a trip's link</strong> sees those, and your route, battery level,
             notes, photo and details for searchers. They never see your address, your e-mail or your
-            contacts. From a day after the trip ends, the link shows no positions or vehicle.
+            contacts. From a day after the trip ends, the link shows no places, positions, notes or
+            vehicle.
           </li>
           <li>
             <strong>Those who run Due Ashore</strong> can reach what is stored. Google Firebase

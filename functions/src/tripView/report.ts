@@ -1,7 +1,8 @@
 import { formatPhone } from '../../../domain/phone';
 import { formatPosition, PRECISE_WITHIN_M, type Position } from '../../../domain/position';
+import { placeDetails } from '../../../domain/texts/phrases';
 import { formatDayAndTime, formatDuration, UTC, type Instant } from '../../../domain/time';
-import { isRoundTrip, type Place, type TrackPoint } from '../../../domain/trip/trip';
+import { isRoundTrip, type TrackPoint } from '../../../domain/trip/trip';
 import { formatDistance, type Units } from '../../../domain/units';
 import { describeWatercraft } from '../../../domain/watercraft/describe';
 import { formatLength } from '../../../domain/watercraft/length';
@@ -90,13 +91,16 @@ function lookFacts({ trip: { watercraft: craft } }: View): Fact[] {
 
 function passageFacts(view: View): Fact[] {
   const { trip, showsWhereabouts } = view;
-  const place = (at: Place): string[] =>
-    showsWhereabouts ? [at.label, formatPosition(at)] : [at.label];
+  // A label can be a position, and notes often say where the car is.
+  if (!showsWhereabouts) return [];
   return [
-    ...fact('From', [...place(trip.start), `Plan filed ${dayAndTime(view, trip.submittedAt)}`]),
+    ...fact('From', [
+      ...placeDetails(trip.start),
+      `Plan filed ${dayAndTime(view, trip.submittedAt)}`,
+    ]),
     ...fact(
       'Bound for',
-      isRoundTrip(trip) ? ['Round trip, back to the start'] : place(trip.destination),
+      isRoundTrip(trip) ? ['Round trip, back to the start'] : placeDetails(trip.destination),
     ),
     ...fact('Notes', trip.notes?.split('\n') ?? []),
   ];

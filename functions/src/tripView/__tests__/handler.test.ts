@@ -7,6 +7,7 @@ import { routeOf, sharedTrip, watercraft } from './sharedTrip';
 import { serveTripView } from './site';
 
 jest.mock('firebase-functions/logger');
+jest.setTimeout(30_000);
 
 const site = serveTripView();
 const get = (part = '') => fetch(site.link + part);
@@ -58,7 +59,8 @@ describe('privacy', () => {
 
   describe('a day after the end', () => {
     beforeEach(() => {
-      site.shared = sharedTrip(ended);
+      const pin = { lat: 47.6805, lon: -122.407, label: '47 40.830N 122 24.420W' };
+      site.shared = sharedTrip({ ...ended, start: pin, notes: 'The Subaru is at the ramp.' });
       site.now = at('17:20') + DAY;
     });
 

@@ -80,6 +80,11 @@ test('a flat battery is reported, not left out', () => {
   expect(reportOn(shared).Recorded).toContain('Phone battery 0%');
 });
 
+test('a pin that is labelled with its position is read out once', () => {
+  const destination = { ...facts.plan.destination, label: '47 32.550N 122 29.004W' };
+  expect(reportOn(sharedTrip({ destination }))['Bound for']).toEqual([destination.label]);
+});
+
 test('with no position the report says so', () => {
   expect(reportOn(sharedTrip({}, []))['Last position']).toEqual(['No position received']);
 });

@@ -71,7 +71,7 @@ export function TripSections({ view, mapboxToken }: Props): VNode {
             <Route view={view} mapboxToken={mapboxToken} />
           </>
         ) : (
-          <p>For privacy, positions are hidden from a day after a trip ends.</p>
+          <p>For privacy, places and positions are hidden from a day after a trip ends.</p>
         )}
       </Card>
       <Card id="plan" title="Plan">
