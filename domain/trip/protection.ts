@@ -1,8 +1,10 @@
-import { armedAlertAt, hasUnconfirmedExtension, type LocalTrip } from './localTrip';
+import { armedAlertAt, armedReturnAt, hasUnconfirmedExtension, type LocalTrip } from './localTrip';
 import type { ContactText } from './trip';
 
 export type Protection =
   | 'protected'
+  /** Still protected, but past the return time, so a false alarm is near. */
+  | 'timeToEnd'
   | 'notProtected'
   | 'refused'
   | 'textsFailing'
@@ -47,5 +49,6 @@ export function protectionOf(trip: LocalTrip, now: number): Protection {
   if (trip.end) return 'endUnconfirmed';
   if (hasUnconfirmedExtension(trip)) return 'extensionUnconfirmed';
   const reachedNobody = namesReached(trip).length === 0;
-  return reachedNobody && trip.server.texts.some(isFailing) ? 'textsFailing' : 'protected';
+  if (reachedNobody && trip.server.texts.some(isFailing)) return 'textsFailing';
+  return now >= armedReturnAt(trip) ? 'timeToEnd' : 'protected';
 }

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../time';
-import { armedReturnAt, hasPointsToUpload, mayAlert, type LocalTrip } from './localTrip';
+import { hasPointsToUpload, mayAlert, type LocalTrip } from './localTrip';
 import { protectionOf } from './protection';
 
 const WHEN_UNSETTLED = 30 * SECOND;
@@ -14,7 +14,7 @@ function isUnsettled(trip: LocalTrip, now: number): boolean {
   const textsUnderway = trip.server?.texts.some(({ state }) =>
     ['sending', 'retrying'].includes(state),
   );
-  return textsUnderway || now >= armedReturnAt(trip) || protectionOf(trip, now) !== 'protected';
+  return textsUnderway || protectionOf(trip, now) !== 'protected';
 }
 
 /** How long to leave the radio alone between two syncs when nothing has changed. */

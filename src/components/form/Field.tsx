@@ -1,7 +1,8 @@
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRevealFault } from '../../hooks/useRevealFault';
 import { AppText } from '../ui/AppText';
-import { Stack } from '../ui/Layout';
 import { Status } from '../ui/Status';
 
 export interface FieldProps {
@@ -24,7 +25,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactNode {
   const error = useFieldError(name);
   return (
-    <Stack gap={6}>
+    <View ref={useRevealFault(!!error)} collapsable={false} style={styles.field}>
       {!!label && <AppText variant="label">{label}</AppText>}
       {children}
       {!!error && <Status icon="alert-circle" colour="danger" label={error} />}
@@ -33,6 +34,8 @@ export function Field({
           {hint}
         </AppText>
       )}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

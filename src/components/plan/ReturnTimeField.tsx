@@ -16,7 +16,7 @@ import { Card } from '../ui/Card';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { TimePicker } from './TimePicker';
 
-const QUICK_HOURS = [1, 2, 4, 8];
+const QUICK_HOURS = [1, 2, 3, 4, 6, 8];
 
 export function ReturnTimeField(): ReactNode {
   const { t } = useTranslation();
@@ -44,6 +44,7 @@ export function ReturnTimeField(): ReactNode {
         {QUICK_HOURS.map(count => (
           <Chip
             key={count}
+            columns={3}
             label={formatDuration(count * HOUR)}
             spokenLabel={t('plan.inHours', { count })}
             selected={count === quickHours}

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatPosition } from '../../../domain/position';
 import { isRoundTrip, type Place } from '../../../domain/trip/trip';
+import { useRevealFault } from '../../hooks/useRevealFault';
 import type { Navigation, PlaceRole } from '../../types/routes';
 import { useFieldError } from '../form/Field';
 import { RowCard } from '../ui/Card';
@@ -42,10 +44,13 @@ function PlaceRow({ role }: { role: PlaceRole }): ReactNode {
 }
 
 export function RouteFields(): ReactNode {
+  const { errors } = useFormikContext<PlanValues>();
   return (
-    <RowCard>
-      <PlaceRow role="start" />
-      <PlaceRow role="destination" />
-    </RowCard>
+    <View ref={useRevealFault(!!errors.start || !!errors.destination)} collapsable={false}>
+      <RowCard>
+        <PlaceRow role="start" />
+        <PlaceRow role="destination" />
+      </RowCard>
+    </View>
   );
 }

@@ -12,6 +12,7 @@ import { OwnTextButton } from './OwnTextButton';
 
 const LOOKS: Record<Protection, { tone: Tone; icon: IconName; offersOwnText?: boolean }> = {
   protected: { tone: 'success', icon: 'shield-checkmark' },
+  timeToEnd: { tone: 'warning', icon: 'alarm' },
   notProtected: { tone: 'warning', icon: 'warning', offersOwnText: true },
   refused: { tone: 'warning', icon: 'close-circle', offersOwnText: true },
   textsFailing: { tone: 'warning', icon: 'chatbubble-ellipses', offersOwnText: true },

@@ -14,8 +14,10 @@ interface Props {
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   spokenLabel?: string;
-  /** Shown above the label, in a grid of this many columns. */
-  picture?: { view: ReactNode; columns: number };
+  /** Lays the chips out in a grid instead of by their own widths. */
+  columns?: number;
+  /** Shown above the label. */
+  picture?: ReactNode;
 }
 
 export function Chip({
@@ -24,12 +26,13 @@ export function Chip({
   onPress,
   role = 'radio',
   spokenLabel,
+  columns,
   picture,
 }: Props): ReactNode {
   const styles = useStyles(themedStyles);
   const { haptics } = useServices();
   return (
-    <View style={[styles.cell, picture && { width: `${100 / picture.columns}%` }]}>
+    <View style={[styles.cell, !!columns && { width: `${100 / columns}%` }]}>
       <Touchable
         role={role}
         aria-label={spokenLabel ?? label}
@@ -40,7 +43,7 @@ export function Chip({
         }}
         style={[styles.chip, picture ? styles.tile : styles.pill, selected && styles.selected]}
       >
-        {picture?.view}
+        {picture}
         {role === 'checkbox' && (
           <Icon
             name={selected ? 'checkbox' : 'square-outline'}

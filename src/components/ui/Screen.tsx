@@ -1,5 +1,5 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import type { ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -11,6 +11,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RevealContext } from '../../context/RevealContext';
 import { useAction } from '../../hooks/useAction';
 import type { Colours } from '../../theme/colours';
 import { GUTTER } from '../../theme/metrics';
@@ -56,9 +57,23 @@ function useScrolling({ footer, onRefresh }: Props): ScrollViewProps {
 }
 
 export function Screen({ children, ...frame }: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const revealed = useRef(0);
+
+  const reveal = useCallback((field: View, attempt: number) => {
+    if (revealed.current === attempt || !content.current) return;
+    revealed.current = attempt;
+    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+  }, []);
+
   return (
     <FixedScreen {...frame}>
-      <ScrollView {...useScrolling(frame)}>{children}</ScrollView>
+      <ScrollView ref={scroller} {...useScrolling(frame)}>
+        <View ref={content} collapsable={false} style={{ gap: GUTTER }}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollView>
     </FixedScreen>
   );
 }

@@ -34,10 +34,8 @@ export function ColourField({ name }: { name: 'hullColour' | 'trimColour' }): Re
             spokenLabel={t(`craft.${name}.swatch`, { colour })}
             selected={value === colour}
             onPress={() => choose(value === colour ? '' : colour, '')}
-            picture={{
-              view: <View style={[styles.swatch, { backgroundColor }]} />,
-              columns: width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 2,
-            }}
+            picture={<View style={[styles.swatch, { backgroundColor }]} />}
+            columns={width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 2}
           />
         ))}
       </ChipGroup>

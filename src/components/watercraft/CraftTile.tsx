@@ -19,7 +19,7 @@ export function CraftTile({ look: { type, hullColour, trimColour }, ...chip }: P
     </View>
   );
   return (
-    <Chip {...chip} picture={{ view, columns: width / fontScale >= THREE_COLUMN_WIDTH ? 3 : 2 }} />
+    <Chip {...chip} picture={view} columns={width / fontScale >= THREE_COLUMN_WIDTH ? 3 : 2} />
   );
 }
 

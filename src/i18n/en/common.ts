@@ -29,6 +29,6 @@ export const common = {
   trouble: {
     crash: 'Something went wrong',
     storage: 'Your data on this phone could not be read',
-    body: 'A plan that the server has confirmed still alerts your contacts. If this keeps happening, sign in on another phone to end the trip.',
+    body: 'A confirmed plan still alerts your contacts. If this keeps happening, sign in on another phone to end the trip.',
   },
 };

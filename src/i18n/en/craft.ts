@@ -56,7 +56,7 @@ export const craft = {
   },
   more: {
     title: 'More for searchers',
-    hint: 'Optional. What rescue services ask for.',
+    hint: 'What rescue services ask for',
     make: { label: 'Make' },
     model: {
       label: 'Model',

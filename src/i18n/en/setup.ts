@@ -14,7 +14,7 @@ export const setup = {
     otherEmail: 'Use another address',
     again: 'Sign in again',
     lostTitle: 'You have been signed out',
-    lostBody: 'Nothing on this phone is lost, but nothing reaches the server until you sign in.',
+    lostBody: 'Nothing on this phone is lost, but nothing gets through until you sign in.',
   },
   welcome: {
     heading: 'How it works',
@@ -119,7 +119,7 @@ export const setup = {
     signOutBody: 'This clears Due Ashore from this phone. Your account stays.',
     signOutArmed:
       'Signing out does not end your trip. The alert stays armed, while tracking and reminders on this phone stop.',
-    signOutUnsent: 'A plan, change or position that has not reached the server yet will be lost.',
+    signOutUnsent: 'A plan, change or position that has not got through yet will be lost.',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteBody:

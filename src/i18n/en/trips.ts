@@ -4,30 +4,34 @@ export const trips = {
       title: 'Protected',
       body: 'If you have not ended this trip by {{time}}, your contacts will be alerted.',
     },
+    timeToEnd: {
+      title: 'Back ashore? End your trip',
+      body: 'Your contacts will be alerted at {{time}} unless you end or extend it.',
+    },
     notProtected: {
       title: 'Not protected yet',
-      body: 'The server has not confirmed this plan, so assume that nobody has it. Find signal, or tell someone before you launch.',
+      body: 'This plan is not confirmed, so assume that nobody has it. Find signal, or tell someone before you launch.',
     },
     refused: { title: 'Not protected: plan refused', body: '{{reason}}' },
     textsFailing: {
       title: 'Texts failing',
-      body: 'The server has your plan, but no contact has been reached. The alert at {{time}} could fail too.',
+      body: 'We have your plan, but no contact has been reached. The alert at {{time}} could fail too.',
     },
     extensionUnconfirmed: {
       title: 'Change not confirmed',
-      body: 'Until the server has your new time, contacts will still be alerted at {{time}}.',
+      body: 'Until your new time gets through, contacts will still be alerted at {{time}}.',
     },
     endUnconfirmed: {
       title: 'End not confirmed',
-      body: 'Until the server knows that you are back, contacts will still be alerted at {{time}}.',
+      body: 'Until it gets through, contacts will still be alerted at {{time}}.',
     },
     endOfUnfiledPlan: {
       title: 'End not confirmed',
-      body: 'This plan was never confirmed either. If it did reach the server, contacts are alerted at {{time}} unless you find signal first.',
+      body: 'This plan was never confirmed either. If it did get through, contacts are alerted at {{time}} unless you find signal first.',
     },
     changeTooLate: {
       title: 'Contacts may think you are overdue',
-      body: 'The alert was due at {{time}}, and the server has not confirmed that you are OK. Tell them as soon as you can.',
+      body: 'The alert was due at {{time}}, and your change is not confirmed. Tell them as soon as you can.',
     },
     alertDue: {
       title: 'Contacts may have been alerted',
@@ -35,7 +39,7 @@ export const trips = {
     },
     alertUnsent: {
       title: 'Alerting your contacts',
-      body: 'You became overdue at {{time}}. No text has gone out yet, and the server keeps trying. If you need help, call for it yourself.',
+      body: 'You became overdue at {{time}}. No text has gone out yet, and we keep trying. If you need help, call for it yourself.',
     },
     alerted: {
       title: 'Contacts alerted',
@@ -73,7 +77,7 @@ export const trips = {
     edit: 'Edit plan',
     discard: 'Discard plan',
     discardTitle: 'Discard this plan?',
-    discardBody: 'The server never took it, so it alerts nobody.',
+    discardBody: 'It was never accepted, so it alerts nobody.',
   },
   tracking: {
     lastSync: 'Last sync',
@@ -115,17 +119,16 @@ export const trips = {
     keepsTrying:
       'Due Ashore keeps trying. Head for signal, and check here before you put the phone away.',
     doneTitle: 'Trip ended',
-    doneBody: 'The server has confirmed it. No further overdue alert will be sent.',
+    doneBody: 'That is confirmed, and the alert is called off.',
   },
   notices: {
     tracking: {
       title: 'Due Ashore is watching your trip',
       body: 'This stops once the end of your trip is confirmed.',
     },
-    unfiledReminder:
-      'The server has not confirmed your plan. Find signal, or tell your contacts yourself.',
+    unfiledReminder: 'Your plan is not confirmed. Find signal, or tell your contacts yourself.',
     filed: {
-      title: 'Your plan has reached the server',
+      title: 'Your plan got through',
       body: 'End your trip by {{time}}, or your contacts will be alerted.',
     },
     filedLate: {
@@ -140,8 +143,7 @@ export const trips = {
     lowBattery: {
       title: 'Battery low',
       body: 'If this phone dies, your contacts are still alerted at {{time}}. You can end the trip from any phone.',
-      unfiledBody:
-        'The server has not confirmed your plan. If this phone dies first, nobody may be alerted.',
+      unfiledBody: 'Your plan is not confirmed. If this phone dies first, nobody may be alerted.',
     },
   },
   alertKinds: {
