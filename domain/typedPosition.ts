@@ -28,7 +28,8 @@ function toDegrees(angle: string, negative: boolean): number {
 
 function read(text: string): Position | undefined {
   const signed = SIGNED.exec(text) ?? SIGNED_NO_COMMA.exec(text);
-  if (signed) return { lat: Number(signed[1]), lon: Number(signed[2]) };
+  // Without a decimal point, "47,53" is a latitude half typed and not two whole degrees.
+  if (signed && text.includes('.')) return { lat: Number(signed[1]), lon: Number(signed[2]) };
 
   // Coast guard notices write 47-32.310N.
   const spaced = text.replace(/(\d)-(?=\d)/g, '$1 ');

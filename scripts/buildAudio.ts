@@ -1,7 +1,7 @@
 // Speaks every first-aid step into an MP3. Needs festival, its festvox-us-slt-hts voice, and lame.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
-import { clipName, FIRST_AID_TOPICS } from '../src/i18n/en/firstAidTopics';
+import { FIRST_AID_CLIPS } from '../src/i18n/en/firstAidTopics';
 
 const FOLDER = 'src/assets/audio';
 const VOICE = '(voice_cmu_us_slt_arctic_hts)';
@@ -22,14 +22,9 @@ function speak(text: string, file: string): void {
   });
 }
 
-const spoken = Object.fromEntries(
-  Object.entries(FIRST_AID_TOPICS).flatMap(([topic, { steps }]) =>
-    steps.map((text, index) => [clipName(topic, index + 1), text]),
-  ),
-);
-
 rmSync(`${FOLDER}/raw`, { recursive: true, force: true });
 mkdirSync(`${FOLDER}/raw`);
-for (const [clip, text] of Object.entries(spoken)) speak(text, `${FOLDER}/raw/${clip}.mp3`);
+for (const [clip, text] of Object.entries(FIRST_AID_CLIPS))
+  speak(text, `${FOLDER}/raw/${clip}.mp3`);
 // A test compares this record with the steps, and so notices audio that has gone stale.
-writeFileSync(`${FOLDER}/spoken.json`, `${JSON.stringify(spoken, null, 2)}\n`);
+writeFileSync(`${FOLDER}/spoken.json`, `${JSON.stringify(FIRST_AID_CLIPS, null, 2)}\n`);

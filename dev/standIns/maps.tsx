@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native'
 import Svg, { Circle, Polyline, Text } from 'react-native-svg';
 import type { Position } from '../../domain/position';
 import { sketchRoute, type Pixel } from '../../domain/routeSketch';
+import { MAP_DOTS, type MapDotKind } from '../../src/theme/mapDots';
 import { useTheme } from '../../src/theme/ThemeContext';
 import type { NativeViews, PinMapProps, RouteMapProps } from '../../src/types/nativeViews';
 import { MARINA } from './boat';
@@ -69,10 +70,10 @@ export function standInMaps(phone: SimulatedPhone): Pick<NativeViews, 'RouteMap'
                 strokeWidth={3}
                 strokeLinejoin="round"
               />
-              <Marker at={destination} colour={colours.text} />
-              <Marker at={start} colour={colours.success} />
+              <Marker at={destination} kind="destination" />
+              <Marker at={start} kind="start" />
               {route.slice(-1).map(last => (
-                <Marker key="last" at={last} colour={colours.primary} />
+                <Marker key="last" at={last} kind="last" />
               ))}
             </>
           );
@@ -82,7 +83,6 @@ export function standInMaps(phone: SimulatedPhone): Pick<NativeViews, 'RouteMap'
   }
 
   function PinMap({ centre = MARINA, pin, onPin, onUnavailable }: PinMapProps): ReactNode {
-    const { colours } = useTheme();
     const pixelOf = ({ lat, lon }: Position, { width, height }: Size): Pixel => ({
       x: width / 2 + (lon - centre.lon) / DEGREES_PER_PIXEL,
       y: height / 2 - (lat - centre.lat) / DEGREES_PER_PIXEL,
@@ -98,7 +98,7 @@ export function standInMaps(phone: SimulatedPhone): Pick<NativeViews, 'RouteMap'
           })
         }
       >
-        {size => pin && <Marker at={pixelOf(pin, size)} colour={colours.primary} />}
+        {size => pin && <Marker at={pixelOf(pin, size)} kind="pin" />}
       </Chart>
     );
   }
@@ -106,6 +106,17 @@ export function standInMaps(phone: SimulatedPhone): Pick<NativeViews, 'RouteMap'
   return { RouteMap, PinMap };
 }
 
-function Marker({ at, colour }: { at: Pixel; colour: string }): ReactNode {
-  return <Circle cx={at.x} cy={at.y} r={8} fill={colour} stroke="white" strokeWidth={3} />;
+function Marker({ at, kind }: { at: Pixel; kind: MapDotKind }): ReactNode {
+  const { colours } = useTheme();
+  const { radius, fill, ring } = MAP_DOTS[kind];
+  return (
+    <Circle
+      cx={at.x}
+      cy={at.y}
+      r={radius + 1}
+      fill={colours[fill]}
+      stroke={colours[ring]}
+      strokeWidth={2}
+    />
+  );
 }

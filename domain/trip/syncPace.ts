@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../time';
-import { hasPointsToUpload, mayAlert, type LocalTrip } from './localTrip';
+import { hasPointsToUpload, isUnderway, mayAlert, type LocalTrip } from './localTrip';
 import { protectionOf } from './protection';
 
 const WHEN_UNSETTLED = 30 * SECOND;
@@ -8,13 +8,20 @@ const WHEN_QUIET = 5 * MINUTE;
 /** Long enough for the fix that End asked for to arrive and be uploaded. */
 const KEPT_AFTER_END = 2 * MINUTE;
 
-function isUnsettled(trip: LocalTrip, now: number): boolean {
-  if (hasPointsToUpload(trip)) return true;
-  if (!mayAlert(trip)) return false;
-  const textsUnderway = trip.server?.texts.some(({ state }) =>
-    ['sending', 'retrying'].includes(state),
+function hasTextsOnTheWay({ abandoned, server }: LocalTrip): boolean {
+  return (
+    !abandoned && !!server?.texts.some(({ state }) => state === 'sending' || state === 'retrying')
   );
-  return textsUnderway || protectionOf(trip, now) !== 'protected';
+}
+
+/** The server may have something new to say of this trip. */
+export function isWorthAskingAbout(trip: LocalTrip): boolean {
+  return (isUnderway(trip) && trip.server !== undefined) || hasTextsOnTheWay(trip);
+}
+
+function isUnsettled(trip: LocalTrip, now: number): boolean {
+  if (hasPointsToUpload(trip) || hasTextsOnTheWay(trip)) return true;
+  return mayAlert(trip) && protectionOf(trip, now) !== 'protected';
 }
 
 /** How long to leave the radio alone between two syncs when nothing has changed. */
@@ -24,6 +31,6 @@ export function syncInterval(trips: LocalTrip[], now: number): number {
 
 /** The phone has nothing more to send or show for this trip. */
 export function isDoneWith(trip: LocalTrip, now: number): boolean {
-  if (mayAlert(trip) || hasPointsToUpload(trip)) return false;
+  if (mayAlert(trip) || isUnsettled(trip, now)) return false;
   return trip.abandoned || !trip.end || now >= Date.parse(trip.end.endedAt) + KEPT_AFTER_END;
 }

@@ -1,5 +1,6 @@
 import { withTextsOn } from '../../domain/contact';
 import {
+  shareUpdateText,
   unconfirmedEndText,
   unconfirmedExtensionText,
   unsyncedPlanText,
@@ -8,9 +9,11 @@ import type { UnlinkedFacts } from '../../domain/texts/facts';
 import {
   armedAlertAt,
   hasUnconfirmedExtension,
+  lastKnownPoint,
   mayAlert,
   type LocalTrip,
 } from '../../domain/trip/localTrip';
+import { isPastAlert } from '../../domain/trip/protection';
 import { useServices } from '../context/ServicesContext';
 import { useAccount } from './queries/useAccount';
 import { useLocalTrips, useTripFacts } from './useLocalTrips';
@@ -19,6 +22,13 @@ function wordFor(trip: LocalTrip, all: LocalTrip[], facts: UnlinkedFacts, now: n
   const timing = { alertAt: armedAlertAt(trip), now };
   if (trip.end) return unconfirmedEndText(facts, { ...timing, cancelled: trip.end.cancelled });
   if (hasUnconfirmedExtension(trip)) return unconfirmedExtensionText(facts, timing);
+
+  if (isPastAlert(trip, now)) {
+    return shareUpdateText(
+      { ...facts, viewUrl: trip.server?.viewUrl },
+      { lastPoint: lastKnownPoint(trip), now },
+    );
+  }
 
   // To a contact, an unconfirmed "I'm OK, still out" is a late extension of the earlier trip.
   const earlier = all.find(other => other.continuedAs === trip.plan.id && mayAlert(other));

@@ -1,6 +1,6 @@
 import { Alert } from 'react-native';
 import type { Dialogs } from '../types/systemUi';
-import { SYSTEM_WORDS } from './systemWords';
+import { i18n } from '../i18n';
 
 export const dialogs: Dialogs = {
   confirm: ({ title, message, confirmLabel, cancelLabel, destructive }) =>
@@ -22,7 +22,7 @@ export const dialogs: Dialogs = {
 
   tell: (title, message) =>
     new Promise(resolve => {
-      Alert.alert(title, message, [{ text: SYSTEM_WORDS.ok, onPress: () => resolve() }], {
+      Alert.alert(title, message, [{ text: i18n.t('action.ok'), onPress: () => resolve() }], {
         cancelable: true,
         onDismiss: resolve,
       });

@@ -1,7 +1,7 @@
 import notifee, { AndroidImportance, AndroidStyle, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { Notice } from '../types/notifier';
-import { SYSTEM_WORDS } from './systemWords';
+import { i18n } from '../i18n';
 
 export const BUTTONS = ['extend', 'end'] as const;
 
@@ -16,12 +16,12 @@ function asHtml(text: string): string {
 async function forAndroid({ id, title, body, withTripActions }: Notice): Promise<Notification> {
   const channelId = await notifee.createChannel({
     id: CHANNEL,
-    name: SYSTEM_WORDS.remindersChannel,
+    name: i18n.t('notices.remindersChannel'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
   const actions = BUTTONS.map(button => ({
-    title: SYSTEM_WORDS[button],
+    title: i18n.t(`${button}.open`),
     pressAction: { id: button, launchActivity: 'default' },
   }));
   return {
@@ -42,7 +42,7 @@ async function forAndroid({ id, title, body, withTripActions }: Notice): Promise
 async function forIos({ id, title, body, withTripActions }: Notice): Promise<Notification> {
   const actions = BUTTONS.map(button => ({
     id: button,
-    title: SYSTEM_WORDS[button],
+    title: i18n.t(`${button}.open`),
     foreground: true,
   }));
   await notifee.setNotificationCategories([{ id: CATEGORY, actions }]);

@@ -7,7 +7,7 @@ import {
 } from 'react-native-background-geolocation';
 import { MINUTE, SECOND } from '../../domain/time';
 import type { Tracker } from '../types/location';
-import { SYSTEM_WORDS } from './systemWords';
+import { i18n } from '../i18n';
 
 export type TrackingNotice = Parameters<Tracker['start']>[0];
 
@@ -43,7 +43,7 @@ export function trackerConfig(notice?: TrackingNotice): Config {
       heartbeatInterval: HEARTBEAT_SECONDS,
       notification: {
         ...(notice && { title: notice.title, text: notice.body }),
-        channelName: SYSTEM_WORDS.trackingChannel,
+        channelName: i18n.t('notices.trackingChannel'),
         smallIcon: 'drawable/ic_notification',
       },
     },

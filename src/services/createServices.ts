@@ -21,7 +21,10 @@ export function createServices(adapters: Adapters): Services {
 
   async function onFix(fix: Fix | null): Promise<void> {
     await session.restore();
-    await session.store.getState().user?.trips.onFix(fix);
+    const { storage, user } = session.store.getState();
+    if (user) await user.trips.onFix(fix);
+    // A sign-out that was cut short can leave the tracker running for nobody.
+    else if (storage === 'read') await adapters.tracker.stop();
   }
 
   return {

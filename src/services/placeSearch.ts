@@ -13,6 +13,9 @@ interface IndexedPlace {
   key: string;
 }
 
+/** The list spells each harbour its own country's way. */
+const keyOf = (text: string): string => searchKey(text).replace(/harbour?|harbor/g, 'harbo');
+
 function buildIndex(): IndexedPlace[] {
   return Object.entries(placesByArea).flatMap(([area, rows]) =>
     rows.map(([name, lat, lon]) => ({
@@ -22,7 +25,7 @@ function buildIndex(): IndexedPlace[] {
         lat: Number(lat),
         lon: Number(lon),
       },
-      key: ` ${searchKey(`${name} ${area.split(',')[0]}`)}`,
+      key: ` ${keyOf(`${name} ${area.split(',')[0]}`)}`,
     })),
   );
 }
@@ -38,7 +41,7 @@ export function createPlaceSearch(): PlaceSearch {
   let index: IndexedPlace[] | undefined;
 
   function named(typed: string): FoundPlace[] {
-    const wordStarts = searchKey(typed)
+    const wordStarts = keyOf(typed)
       .split(' ')
       .filter(Boolean)
       .map(word => ` ${word}`);

@@ -6,21 +6,24 @@ import type { PreferenceStore } from '../stores/preferenceStore';
 import type { Adapters } from '../types/adapters';
 import type { NearbyDevice } from '../types/bluetooth';
 import { isAllowed } from '../types/permissions';
+import { withDeadline, type InTime } from './deadline';
+import { inBackground } from './inBackground';
 
 // Just under the promised 10 s, so that "Not reachable" is on screen by then.
 const DEADLINE = 9.5 * SECOND;
 const FLASH_FOR = 1.5 * SECOND;
-const SCAN_FOR = 8 * SECOND;
+const SCAN_FOR = 4 * SECOND;
 
-export type LightCommand = keyof typeof LIGHT_PROFILE.levels;
-type LightProblem = 'denied' | 'bluetoothOff' | 'nothingFound' | 'notReachable' | 'lost';
+const { alertLevel, batteryLevel, levels } = LIGHT_PROFILE;
+
+type LightCommand = keyof typeof levels;
 
 export interface LightState {
-  busyWith?: LightCommand | 'scan';
+  busy: boolean;
   found: NearbyDevice[];
   connected: boolean;
   on: boolean;
-  problem?: LightProblem;
+  problem?: 'denied' | 'bluetoothOff' | 'nothingFound' | 'notReachable' | 'lost';
 }
 
 export interface SignalLight {
@@ -29,7 +32,7 @@ export interface SignalLight {
   pair(nearby: NearbyDevice): Promise<void>;
   send(command: LightCommand): Promise<void>;
   forget(): Promise<void>;
-  close(): Promise<void>;
+  disconnect(): Promise<void>;
 }
 
 interface Dependencies extends Pick<
@@ -42,33 +45,36 @@ interface Dependencies extends Pick<
 
 const pause = (span: number): Promise<void> => new Promise(resolve => setTimeout(resolve, span));
 
-/** Runs `steps`, each wrapped in `inTime`, which rejects once their shared deadline has passed. */
-async function withDeadline(
-  steps: (inTime: <Result>(step: Promise<Result>) => Promise<Result>) => Promise<void>,
-): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const expired = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error('The light did not answer in time')), DEADLINE);
-  });
-  await steps(step => Promise.race([expired, step])).finally(() => clearTimeout(timer));
-}
-
 export function createSignalLight(dependencies: Dependencies): SignalLight {
   const { bluetooth, clock, device, notifier, permissions, preferences, userId } = dependencies;
-  const { alertLevel, batteryLevel, levels } = LIGHT_PROFILE;
-  const store = createStore<LightState>(() => ({ found: [], connected: false, on: false }));
-  let stopScan: (() => void) | undefined;
+  const store = createStore<LightState>(() => ({
+    busy: false,
+    found: [],
+    connected: false,
+    on: false,
+  }));
 
-  /** Marks the light busy, or says why the radio cannot be used. */
-  async function begin(work: LightState['busyWith']): Promise<boolean> {
-    if (store.getState().busyWith) return false;
-    store.setState({ busyWith: work, problem: undefined });
-    const allowed = isAllowed(await permissions.request('bluetooth'));
-    if (!allowed) store.setState({ busyWith: undefined, problem: 'denied' });
-    return allowed;
+  /** Runs one piece of work on the radio, or says why that cannot be done. */
+  async function onRadio(work: (inTime: InTime) => Promise<void>): Promise<void> {
+    if (store.getState().busy) return;
+    store.setState({ busy: true, problem: undefined });
+    try {
+      if (!isAllowed(await permissions.request('bluetooth')))
+        return store.setState({ problem: 'denied' });
+      await withDeadline(DEADLINE, async inTime => {
+        if (await inTime(bluetooth.isOn())) await work(inTime);
+        else store.setState({ problem: 'bluetoothOff' });
+      });
+    } catch {
+      store.setState({ problem: 'notReachable', on: false });
+    } finally {
+      // The light goes out when the connection drops, so it is held for as long as the light is on.
+      if (!store.getState().on) await disconnect();
+      store.setState({ busy: false });
+    }
   }
 
-  async function letGo(): Promise<void> {
+  async function disconnect(): Promise<void> {
     const { signalDevice } = preferences.getState();
     store.setState({ connected: false, on: false });
     if (signalDevice) await bluetooth.disconnect(signalDevice.bleId);
@@ -77,91 +83,68 @@ export function createSignalLight(dependencies: Dependencies): SignalLight {
   function onLost(): void {
     const wasOn = store.getState().on;
     store.setState({ connected: false, on: false, problem: wasOn ? 'lost' : undefined });
-    if (wasOn)
-      void notifier.show({
-        id: 'light-lost',
-        ...i18n.t('light.problems.lost', { returnObjects: true }),
-      });
+    const notice = { id: 'light-lost', ...i18n.t('light.problems.lost', { returnObjects: true }) };
+    if (wasOn) void inBackground(notifier.show(notice));
   }
 
-  const deliver = (light: SignalDevice, command: LightCommand): Promise<void> =>
-    withDeadline(async inTime => {
-      if (!(await inTime(bluetooth.isOn()))) return store.setState({ problem: 'bluetoothOff' });
-      if (!store.getState().connected) await inTime(bluetooth.connect(light.bleId, onLost));
-      store.setState({ connected: true });
+  async function deliver(
+    light: SignalDevice,
+    command: LightCommand,
+    inTime: InTime,
+  ): Promise<void> {
+    if (!store.getState().connected) await inTime(bluetooth.connect(light.bleId, onLost));
+    await inTime(bluetooth.writeByte(light.bleId, alertLevel, levels[command]));
+    store.setState({ connected: true, on: command === 'on' });
 
-      await inTime(bluetooth.writeByte(light.bleId, alertLevel, levels[command]));
-      store.setState({ on: command === 'on' });
+    // Nothing about the battery may fail the command, as that would put out a light that is on.
+    const lastBatteryPct = await inTime(bluetooth.readByte(light.bleId, batteryLevel)).catch(
+      () => light.lastBatteryPct,
+    );
+    const signalDevice = { ...light, lastBatteryPct, lastSeenAt: toInstant(clock.now()) };
+    await inBackground(preferences.set({ signalDevice }));
 
-      // A battery that cannot be read must not put out a light that is on.
-      const lastBatteryPct = await inTime(bluetooth.readByte(light.bleId, batteryLevel)).catch(
-        () => light.lastBatteryPct,
-      );
-      await preferences.set({
-        signalDevice: { ...light, lastBatteryPct, lastSeenAt: toInstant(clock.now()) },
-      });
-
-      if (command === 'test') {
-        await inTime(pause(FLASH_FOR));
-        await inTime(bluetooth.writeByte(light.bleId, alertLevel, levels.off));
-      }
-    });
+    if (command === 'test') {
+      await inTime(pause(FLASH_FOR));
+      await inTime(bluetooth.writeByte(light.bleId, alertLevel, levels.off));
+    }
+  }
 
   async function send(command: LightCommand): Promise<void> {
     const { signalDevice } = preferences.getState();
-    if (!signalDevice || !(await begin(command))) return;
-    await deliver(signalDevice, command).catch(() =>
-      store.setState({ problem: 'notReachable', on: false }),
+    if (signalDevice) await onRadio(inTime => deliver(signalDevice, command, inTime));
+  }
+
+  async function listen(): Promise<void> {
+    const found = new Map<string, NearbyDevice>();
+    const stop = bluetooth.scan(
+      alertLevel.service,
+      nearby => found.set(nearby.id, nearby),
+      console.warn,
     );
-    store.setState({ busyWith: undefined });
-    // The light goes out when the connection drops, so it is held for as long as the light is on.
-    if (!store.getState().on) await letGo();
-  }
-
-  function endScan(): void {
-    stopScan?.();
-    stopScan = undefined;
-    store.setState(({ found }) => ({
-      busyWith: undefined,
-      problem: found.length ? undefined : 'nothingFound',
-    }));
-  }
-
-  function onFound(nearby: NearbyDevice): void {
-    const { found } = store.getState();
-    if (!found.some(({ id }) => id === nearby.id)) store.setState({ found: [...found, nearby] });
+    await pause(SCAN_FOR);
+    stop();
+    store.setState({
+      found: [...found.values()],
+      problem: found.size > 0 ? undefined : 'nothingFound',
+    });
   }
 
   return {
     store,
     send,
-    async scan() {
-      if (!(await begin('scan'))) return;
-      store.setState({ found: [] });
-      if (!(await bluetooth.isOn()))
-        return store.setState({ busyWith: undefined, problem: 'bluetoothOff' });
-      const timer = setTimeout(endScan, SCAN_FOR);
-      const stopRadio = bluetooth.scan(alertLevel.service, onFound, endScan);
-      stopScan = () => {
-        clearTimeout(timer);
-        stopRadio();
-      };
-    },
+    disconnect,
+    scan: () => onRadio(listen),
     async pair({ id: bleId, name }) {
-      endScan();
       const label = name ?? i18n.t('light.unnamed');
       await preferences.set({ signalDevice: { id: device.newId(), userId, bleId, label } });
       store.setState({ found: [] });
+      // Harmless to a light that is off, and it brings the battery level.
       await send('off');
     },
     async forget() {
-      await letGo();
+      await disconnect();
       await preferences.set({ signalDevice: undefined });
       store.setState({ problem: undefined });
-    },
-    async close() {
-      stopScan?.();
-      if (store.getState().connected) await letGo();
     },
   };
 }

@@ -95,7 +95,7 @@ export async function openUserServices(
       listeners.forEach(stopListening => stopListening());
       stopSaving();
       storage.seal();
-      await Promise.all([trips.close(), signalLight.close()]);
+      await Promise.all([trips.close(), signalLight.disconnect()]);
     },
   };
 }

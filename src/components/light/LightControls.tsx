@@ -24,8 +24,8 @@ export function LightControls({
   const { clock, device } = useServices();
   const { signalLight } = useUser();
   const confirm = useConfirm();
-  const { busyWith, connected, on, problem } = useStore(signalLight.store);
-  const busy = busyWith !== undefined;
+  const { busy, connected, on, problem } = useStore(signalLight.store);
+
   const notConnected = busy ? 'light.connecting' : 'light.disconnected';
 
   async function forget(): Promise<void> {

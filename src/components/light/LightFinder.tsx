@@ -12,8 +12,7 @@ import { LightProblem } from './LightProblem';
 export function LightFinder(): ReactNode {
   const { t } = useTranslation();
   const { signalLight } = useUser();
-  const { busyWith, found, problem } = useStore(signalLight.store);
-  const scanning = busyWith === 'scan';
+  const { busy: scanning, found, problem } = useStore(signalLight.store);
 
   return (
     <Screen

@@ -1,11 +1,13 @@
 import { FormikProvider } from 'formik';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isUnderway } from '../../../domain/trip/localTrip';
 import { newPlanSchema } from '../../../domain/trip/schema';
 import type { PlanChoices } from '../../../domain/trip/trip';
 import type { Watercraft } from '../../../domain/watercraft/watercraft';
 import { useServices, useUser } from '../../context/ServicesContext';
 import { useForm } from '../../hooks/useForm';
+import { useLocalTrips } from '../../hooks/useLocalTrips';
 import type { PickedPlace } from '../../types/routes';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
@@ -15,7 +17,7 @@ import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { CraftTile } from '../watercraft/CraftTile';
 import { PeopleField } from './PeopleField';
-import { startingPlan, withPlace } from './planValues';
+import { startingPlan, withPlace, type PlanValues } from './planValues';
 import { ReturnTimeField } from './ReturnTimeField';
 import { RouteFields } from './RouteFields';
 
@@ -30,8 +32,9 @@ export function PlanForm({ watercraft, picked, onReview }: Props): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { preferences } = useUser();
-  const [initialValues] = useState(() =>
-    startingPlan(preferences.getState().lastPlan, watercraft, clock.now()),
+  const refused = useLocalTrips().find(trip => isUnderway(trip) && trip.refusal);
+  const [initialValues] = useState<PlanValues>(
+    () => refused?.plan ?? startingPlan(preferences.getState().lastPlan, watercraft, clock.now()),
   );
   const schema = useMemo(() => newPlanSchema(clock), [clock]);
   const form = useForm({ initialValues, schema, save: onReview });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/phone';
-import type { LocalTrip } from '../../../domain/trip/localTrip';
+import { isUnderway, type LocalTrip } from '../../../domain/trip/localTrip';
 import { isFailing } from '../../../domain/trip/protection';
 import { useServices } from '../../context/ServicesContext';
 import { useOwnText } from '../../hooks/useOwnText';
@@ -38,11 +38,13 @@ export function ContactTexts({ trip }: { trip: LocalTrip }): ReactNode {
             </Stack>
             {isFailing(text) && (
               <Stack gap={8}>
-                <Button
-                  kind="secondary"
-                  label={t('trip.fixNumber')}
-                  onPress={() => navigation.navigate('ContactEdit', { id: text.contactId })}
-                />
+                {isUnderway(trip) && (
+                  <Button
+                    kind="secondary"
+                    label={t('trip.fixNumber')}
+                    onPress={() => navigation.navigate('ContactEdit', { id: text.contactId })}
+                  />
+                )}
                 {compose && (
                   <Button
                     kind="secondary"

@@ -10,6 +10,7 @@ import { useUnits } from '../../hooks/usePreferences';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Row } from '../ui/Row';
+import { MapKey } from './MapKey';
 
 const POINTS_AT_FIRST = 4;
 const POINTS_PER_TAP = 50;
@@ -50,14 +51,17 @@ export const RouteCard = memo(function RouteCard({ start, destination, points }:
   return (
     <RowCard>
       {hasMap ? (
-        <View style={styles.map}>
-          <RouteMap
-            route={points}
-            start={start}
-            destination={destination}
-            onUnavailable={() => setHasMap(false)}
-          />
-        </View>
+        <>
+          <View style={styles.map}>
+            <RouteMap
+              route={points}
+              start={start}
+              destination={destination}
+              onUnavailable={() => setHasMap(false)}
+            />
+          </View>
+          <MapKey />
+        </>
       ) : (
         <Row
           icon="map-outline"

@@ -10,6 +10,7 @@ export const common = {
     delete: 'Delete',
     discard: 'Discard',
     done: 'Done',
+    ok: 'OK',
     retry: 'Try again',
     showMore: 'Show more',
     skip: 'Skip',

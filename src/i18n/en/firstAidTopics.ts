@@ -76,3 +76,10 @@ export const CPR_STEP = { topic: 'drowning', step: 4 } as const;
 export function clipName(topic: string, step: number): string {
   return `${topic}_${step}`;
 }
+
+/** What each clip says. */
+export const FIRST_AID_CLIPS = Object.fromEntries(
+  Object.entries(FIRST_AID_TOPICS).flatMap(([topic, { steps }]) =>
+    steps.map((text, index) => [clipName(topic, index + 1), text]),
+  ),
+);

@@ -89,7 +89,7 @@ export const setup = {
       },
       limited: {
         title: 'Tracking can stop',
-        body: 'Location is allowed only while you use the app, so tracking can stop in the background. Choose “Always” in Settings.',
+        body: 'Without location set to “Always” and “Precise”, tracking can stop in the background or be far out. Change it in Settings.',
       },
     },
     notifications: {

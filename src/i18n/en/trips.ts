@@ -68,6 +68,7 @@ export const trips = {
     shareHint: 'Your position and return time',
     copyLink: 'Copy trip link',
     linkCopied: 'Link copied',
+    you: 'You',
     lastPosition: 'Last position',
     approximate: 'Approximate, within {{accuracy}}',
     noPosition: 'No position recorded',
@@ -122,6 +123,8 @@ export const trips = {
     doneBody: 'That is confirmed, and the alert is called off.',
   },
   notices: {
+    remindersChannel: 'Trip reminders',
+    trackingChannel: 'Trip tracking',
     tracking: {
       title: 'Due Ashore is watching your trip',
       body: 'This stops once the end of your trip is confirmed.',

@@ -1,25 +1,21 @@
 import { CircleLayer, ShapeSource } from '@rnmapbox/maps';
 import type { ReactElement } from 'react';
 import type { Position } from '../../../domain/position';
+import { MAP_DOTS, type MapDotKind } from '../../theme/mapDots';
+import { useTheme } from '../../theme/ThemeContext';
 import { toCoordinates } from './coordinates';
 
-interface Props {
-  id: string;
-  at: Position;
-  radius: number;
-  fill: string;
-  ring: string;
-}
-
-export function MapDot({ id, at, radius, fill, ring }: Props): ReactElement {
+export function MapDot({ kind, at }: { kind: MapDotKind; at: Position }): ReactElement {
+  const { colours } = useTheme();
+  const { radius, fill, ring } = MAP_DOTS[kind];
   return (
-    <ShapeSource id={id} shape={{ type: 'Point', coordinates: toCoordinates(at) }}>
+    <ShapeSource id={kind} shape={{ type: 'Point', coordinates: toCoordinates(at) }}>
       <CircleLayer
-        id={`${id}-dot`}
+        id={`${kind}-dot`}
         style={{
           circleRadius: radius,
-          circleColor: fill,
-          circleStrokeColor: ring,
+          circleColor: colours[fill],
+          circleStrokeColor: colours[ring],
           circleStrokeWidth: 3,
         }}
       />

@@ -1,6 +1,5 @@
 import { Camera } from '@rnmapbox/maps';
 import { useState, type ReactElement } from 'react';
-import { useTheme } from '../../theme/ThemeContext';
 import type { PinMapProps } from '../../types/nativeViews';
 import { BaseMap } from './BaseMap';
 import { toCoordinates } from './coordinates';
@@ -13,7 +12,6 @@ const WORLD = { centerCoordinate: [0, 20], zoomLevel: 0 };
 const BAY_ZOOM = 11;
 
 export function PinMap({ centre, pin, onPin, onUnavailable, startMapbox }: Props): ReactElement {
-  const { colours } = useTheme();
   // Set once, so that the map never jumps away from where it has been dragged.
   const [opening] = useState(
     centre ? { centerCoordinate: toCoordinates(centre), zoomLevel: BAY_ZOOM } : WORLD,
@@ -22,7 +20,7 @@ export function PinMap({ centre, pin, onPin, onUnavailable, startMapbox }: Props
   return (
     <BaseMap startMapbox={startMapbox} onUnavailable={onUnavailable} onTap={onPin} movable>
       <Camera defaultSettings={opening} />
-      {pin && <MapDot id="pin" at={pin} radius={10} fill={colours.primary} ring={colours.card} />}
+      {pin && <MapDot kind="pin" at={pin} />}
     </BaseMap>
   );
 }

@@ -34,15 +34,9 @@ export function RouteMap(props: Props): ReactElement {
           style={{ lineColor: colours.primary, lineWidth: 4, lineCap: 'round', lineJoin: 'round' }}
         />
       </ShapeSource>
-      <MapDot
-        id="destination"
-        at={destination}
-        radius={6}
-        fill={colours.card}
-        ring={colours.text}
-      />
-      <MapDot id="start" at={start} radius={6} fill={colours.success} ring={colours.card} />
-      {last && <MapDot id="last" at={last} radius={8} fill={colours.primary} ring={colours.card} />}
+      <MapDot kind="destination" at={destination} />
+      <MapDot kind="start" at={start} />
+      {last && <MapDot kind="last" at={last} />}
     </BaseMap>
   );
 }

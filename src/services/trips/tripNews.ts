@@ -8,6 +8,9 @@ import {
 import { i18n } from '../../i18n';
 import type { Notice } from '../../types/notifier';
 
+/** One id a trip, so that newer news replaces older. */
+export const newsId = (trip: LocalTrip): string => `${trip.plan.id}-news`;
+
 /** What the boater must hear when a trip changes, since the phone may be in a pocket. */
 export function newsOf(
   before: LocalTrip,
@@ -18,7 +21,7 @@ export function newsOf(
   if (!isUnderway(after)) return undefined;
 
   const notice = (kind: 'refused' | 'alerted' | 'filedLate' | 'filed' | 'lowBattery'): Notice => ({
-    id: kind,
+    id: newsId(after),
     title: i18n.t(`notices.${kind}.title`),
     body: i18n.t(`notices.${kind}.body`, {
       reason: after.refusal,

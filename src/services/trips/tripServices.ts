@@ -1,4 +1,4 @@
-import type { LocalTrip } from '../../../domain/trip/localTrip';
+import { isUnderway, type LocalTrip } from '../../../domain/trip/localTrip';
 import type { ConditionStore } from '../../stores/conditionStore';
 import { createPointLog, type PointLog } from '../../stores/pointLog';
 import type { PreferenceStore } from '../../stores/preferenceStore';
@@ -11,7 +11,7 @@ import { createBackgroundTask } from './backgroundTask';
 import { createRecorder } from './recorder';
 import { createReminders } from './reminders';
 import { createTripActions, type TripActions } from './tripActions';
-import { newsOf } from './tripNews';
+import { newsId, newsOf } from './tripNews';
 import { createTripRequests } from './tripRequests';
 import { createTripSync, type TripSync } from './tripSync';
 
@@ -52,6 +52,7 @@ export async function openTripServices(dependencies: Dependencies): Promise<Trip
       const before = previous.find(trip => trip.plan.id === after.plan.id);
       const news = before && newsOf(before, after, clock.now(), device.zone);
       if (news) await inBackground(notifier.show(news));
+      if (!isUnderway(after)) await inBackground(notifier.cancel(newsId(after)));
     }
     await inBackground(reminders.refresh());
     // Last, because iOS may suspend the app as soon as the tracker stops.

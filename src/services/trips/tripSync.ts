@@ -5,10 +5,9 @@ import {
   hasPointsToUpload,
   hasUnconfirmedEnd,
   hasUnconfirmedExtension,
-  isUnderway,
   type LocalTrip,
 } from '../../../domain/trip/localTrip';
-import { isDoneWith, syncInterval } from '../../../domain/trip/syncPace';
+import { isDoneWith, isWorthAskingAbout, syncInterval } from '../../../domain/trip/syncPace';
 import type { PointLog } from '../../stores/pointLog';
 import type { TripStore } from '../../stores/tripStore';
 import { NoAnswer } from '../apiClient';
@@ -68,7 +67,7 @@ export function createTripSync({
   async function sendAll(): Promise<void> {
     const answersBefore = new Set(trips.getState().map(trip => trip.server));
     const isUnheard = (trip: LocalTrip): boolean =>
-      isUnderway(trip) && trip.server !== undefined && answersBefore.has(trip.server);
+      isWorthAskingAbout(trip) && answersBefore.has(trip.server);
 
     await sendEach(trips.getState().filter(awaitsFiling), requests.file);
     await sendEach(trips.getState().filter(hasUnconfirmedEnd).filter(canEndAlone), requests.end);
