@@ -77,6 +77,10 @@ export function withdraw(
   );
 }
 
+export function postpone(outbox: Outbox, dueAt: number): Outbox {
+  return outbox.map(message => (isWaiting(message) ? { ...message, dueAt } : message));
+}
+
 /** One all-clear for each address that may have had the alert. */
 export function allClearsOwed(outbox: Outbox): MessageId[] {
   return outbox.flatMap(({ kind, to, attempted }) => {
@@ -85,12 +89,15 @@ export function allClearsOwed(outbox: Outbox): MessageId[] {
   });
 }
 
-/** A message waits for any send to its address, so an all-clear cannot overtake its alert. */
-export function sendableAt(outbox: Outbox, { to, dueAt }: OutboxMessage): number {
-  const leaseEnds = outbox.flatMap(other =>
-    other.to === to && other.leasedAt !== undefined ? [other.leasedAt + LEASE] : [],
+/** A message waits out its own lease. An all-clear also waits out its alert's, so as to come second. */
+export function sendableAt(outbox: Outbox, message: OutboxMessage): number {
+  const alert = outbox.find(
+    ({ kind, to }) => ALL_CLEAR_FOR[kind] === message.kind && to === message.to,
   );
-  return Math.max(dueAt, ...leaseEnds);
+  const leaseEnds = [message.leasedAt, alert?.leasedAt].flatMap(at =>
+    at === undefined ? [] : at + LEASE,
+  );
+  return Math.max(message.dueAt, ...leaseEnds);
 }
 
 export function sendable(outbox: Outbox, now: number): OutboxMessage[] {

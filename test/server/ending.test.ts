@@ -134,10 +134,19 @@ describe('the all-clear', () => {
       expect(server.texts('allClear')[0].body).toMatch(/arrived safely.*11:00 AM/s);
     });
 
-    it('goes overdue is dropped, so that it cannot call off the search', async () => {
+    it('goes overdue is held, so that it cannot call off the search', async () => {
       await server.sweepAfter(90);
 
       expect(server.storyOf(SAM)).toEqual(['plan', 'overdue', 'plan', 'overdue']);
+    });
+
+    it('goes overdue and ends still reaches someone who is no longer a contact', async () => {
+      await boater.call('saveContact', { ...boater.contacts[0], phone: PHONES[1] });
+      await server.sweepAfter(90);
+      await boater.end(next);
+      await server.sweepAfter(5);
+
+      expect(server.storyOf(SAM).at(-1)).toBe('allClear');
     });
   });
 });

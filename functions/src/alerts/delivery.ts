@@ -1,8 +1,9 @@
 // Lease, send, record. A sender that dies between any two of these leaves a lease that runs out,
 // and the next sweep sends the message: it may go twice, but it is never lost.
 
+import { MINUTE } from '../../../domain/time';
 import { advance } from '../../../domain/trip/advance';
-import { lease, sendable, settle, withdraw, type Attempt } from '../../../domain/trip/outbox';
+import { lease, postpone, sendable, settle, type Attempt } from '../../../domain/trip/outbox';
 import { isDue, type TripRecord } from '../../../domain/trip/record';
 import { isOpen, type AlertKind } from '../../../domain/trip/trip';
 import type { Session } from '../callable';
@@ -13,7 +14,9 @@ import { readCurrentTrip, readTrip } from '../store/reads';
 import { describeFailure } from './alertLog';
 import { word, type WordedMessage } from './wording';
 
-export interface Round {
+const LOOK_AGAIN_AFTER = 5 * MINUTE;
+
+interface Round {
   /** Whether to take the timeline's next step first, if that is due. */
   advancing: boolean;
   /** Leaves messages of any other kind for a later round. */
@@ -39,7 +42,7 @@ function leaseDue(
         : await readCurrentTrip(transaction, ownerOf(ref), user);
     if (later && isOpen(later) && Date.parse(later.alertAt) <= now) {
       // An old trip's all-clear would now call off the search for the new one.
-      transaction.set(ref, { ...trip, outbox: withdraw(trip.outbox) });
+      transaction.set(ref, { ...trip, outbox: postpone(trip.outbox, now + LOOK_AGAIN_AFTER) });
       return [];
     }
 

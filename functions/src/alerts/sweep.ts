@@ -37,11 +37,10 @@ export async function sweep(dependencies: Dependencies): Promise<void> {
   }
 
   async function workThrough(query: Query, only?: AlertKind): Promise<number> {
-    const round = { advancing: true, only };
-    const trips = await pMap(dueAmong(query), ref => deliver(dependencies, ref, round), {
-      concurrency,
-    });
-    return trips.length;
+    const visit = async (ref: TripRef): Promise<void> => {
+      await deliver(dependencies, ref, { advancing: true, only });
+    };
+    return (await pMap(dueAmong(query), visit, { concurrency })).length;
   }
 
   // Overdue texts go first and alone, so that no stalled reminder or mail copy can hold one up.

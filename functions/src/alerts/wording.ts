@@ -31,7 +31,7 @@ function outcomeOf({ trip, newest }: Situation): Parameters<typeof allClearMessa
 
 /** A message is worded for each attempt, so a retry carries today's details and the newest position. */
 export function word({ kind, to }: MessageId, situation: Situation): WordedMessage {
-  const { user, trip, newest, siteUrl, now } = situation;
+  const { user, trip, siteUrl, now } = situation;
   const zone = zoneNamed(trip.timeZone);
   const facts = {
     boater: profileOf(user),
