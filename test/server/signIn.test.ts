@@ -24,6 +24,13 @@ describe('a code', () => {
     expect(uidIn(token)).toBe(uid);
   });
 
+  it('does not open the account of someone who has claimed the address in Auth', async () => {
+    const other = await signIn(server);
+    await server.auth.updateUser(other.uid, { email });
+
+    expect(uidIn((await verify(await requestCodes())).token)).not.toBe(other.uid);
+  });
+
   it('is stored only as a hash', async () => {
     const code = await requestCodes();
 

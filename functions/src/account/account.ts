@@ -6,7 +6,7 @@ import { toInstant } from '../../../domain/time';
 import { isOpen } from '../../../domain/trip/trip';
 import type { Session } from '../callable';
 import { eraseUser } from '../signIn/users';
-import { watercraftOf } from '../store/documents';
+import { signInRef, watercraftOf } from '../store/documents';
 import { tripsWithWorkLeft } from '../store/queries';
 import { oldestFirst, readCurrentTrip, readOpenTrip, readUser } from '../store/reads';
 import { presentTrip } from '../trips/present';
@@ -46,6 +46,7 @@ export async function deleteAccount(session: Session): Promise<Returns<'deleteAc
     const unfinished = await transaction.get(tripsWithWorkLeft(owner).limit(1));
     if (!unfinished.empty) throw new Refusal('all_clear_waiting');
     transaction.delete(owner);
+    transaction.delete(signInRef(db, user.pushId));
   });
   await eraseUser(session, owner.id);
   return {};

@@ -1,6 +1,6 @@
 import { toInstant } from '../../../domain/time';
 import type { Dependencies } from '../dependencies';
-import { signInRef, userRef } from '../store/documents';
+import { userRef } from '../store/documents';
 
 function unlessNotFound(error: { code?: string }): undefined {
   if (error.code !== 'auth/user-not-found') throw error;
@@ -9,8 +9,6 @@ function unlessNotFound(error: { code?: string }): undefined {
 /** The Auth user goes last, so that a run which is cut short can be repeated. */
 export async function eraseUser({ db, auth }: Dependencies, uid: string): Promise<void> {
   await db.recursiveDelete(userRef(db, uid));
-  const email = (await auth.getUser(uid).catch(unlessNotFound))?.email;
-  if (email) await signInRef(db, email).delete();
   await auth.deleteUser(uid).catch(unlessNotFound);
 }
 
@@ -18,9 +16,15 @@ export async function findOrCreateUser(dependencies: Dependencies, email: string
   const { db, auth, clock } = dependencies;
   const known = await auth.getUserByEmail(email).catch(unlessNotFound);
   if (known) {
-    if ((await userRef(db, known.uid).get()).exists) return known.uid;
-    // An Auth user with no document is what an interrupted deletion leaves behind.
-    await eraseUser(dependencies, known.uid);
+    const user = (await userRef(db, known.uid).get()).data();
+    if (user?.pushId === email) return known.uid;
+    if (user) {
+      // Auth can let a client set its own address, so someone may have claimed one they do not own.
+      await auth.updateUser(known.uid, { email: `${known.uid}@unproven.invalid` });
+    } else {
+      // An Auth user with no document is what an interrupted deletion leaves behind.
+      await eraseUser(dependencies, known.uid);
+    }
   }
 
   const { uid } = await auth.createUser({ email, emailVerified: true });
