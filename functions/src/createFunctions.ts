@@ -36,6 +36,13 @@ const USUAL = { region: 'us-central1', memory: '512MiB' } as const;
 /** A photo takes far more memory while it is decoded than its 5 MB. */
 const FOR_PHOTOS = { ...USUAL, memory: '1GiB', concurrency: 4 } as const;
 
+const EVERY_MINUTE = {
+  ...USUAL,
+  schedule: '* * * * *',
+  memory: '1GiB',
+  timeoutSeconds: 90,
+} as const;
+
 /** `connect` runs once, on first use: a deploy loads the functions before their settings exist. */
 export function createFunctions(connect: () => Dependencies): Functions {
   let connected: Dependencies | undefined;
@@ -70,9 +77,7 @@ export function createFunctions(connect: () => Dependencies): Functions {
     getTrip: callable(forOwner(getTrip)),
     deleteTrip: callable(forOwner(deleteTrip)),
 
-    sweep: onSchedule({ ...USUAL, schedule: '* * * * *', timeoutSeconds: 90 }, () =>
-      sweep(dependencies()),
-    ),
+    sweep: onSchedule(EVERY_MINUTE, () => sweep(dependencies())),
 
     getTripView: onRequest(USUAL, (request, response) => {
       const { clock, siteUrl, mapboxToken } = dependencies();

@@ -33,10 +33,10 @@ it('orders trips by when they were submitted, newest first', async () => {
   ]);
 });
 
-it('gives every trip once, in pages of 20, though the last of a page is deleted', async () => {
-  const filed = await fileFinishedTrips(4);
+it('gives every trip once, in pages of 10, though the last of a page is deleted', async () => {
+  const filed = await fileFinishedTrips(2);
   const first = await boater.call('listTrips');
-  await boater.call('deleteTrip', { tripId: first.trips[19].id });
+  await boater.call('deleteTrip', { tripId: first.trips[9].id });
   const second = await boater.call('listTrips', { cursor: first.nextCursor });
 
   const ids = trips => trips.map(({ id }) => id).sort();

@@ -14,7 +14,7 @@ import { lookUpTrip } from './ending';
 import { presentTrip } from './present';
 import { readRoute } from './route';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 10;
 
 // A cursor is the `submittedAt` and id of a page's last trip, so it outlives that trip's deletion.
 const pageSchema = yup.object({
