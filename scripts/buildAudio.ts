@@ -5,6 +5,8 @@ import { FIRST_AID_CLIPS } from '../src/i18n/en/firstAidTopics';
 
 const FOLDER = 'src/assets/audio';
 const VOICE = '(voice_cmu_us_slt_arctic_hts)';
+/** The voice peaks at 0.7 of full scale, and has to carry over wind and an engine. */
+const GAIN = '1.35';
 const SAMPLES_PER_SECOND = 32_000;
 /** A second and a half of 16-bit silence, as a breath before the clip loops. */
 const GAP = Buffer.alloc(SAMPLES_PER_SECOND * 3);
@@ -16,7 +18,7 @@ function speak(text: string, file: string): void {
     { input: text, maxBuffer: Infinity },
   );
   const rawMono = ['-r', '-s', String(SAMPLES_PER_SECOND / 1000), '-m', 'm'];
-  execFileSync('lame', ['--quiet', ...rawMono, '-b', '40', '-', file], {
+  execFileSync('lame', ['--quiet', ...rawMono, '--scale', GAIN, '-b', '40', '-', file], {
     input: Buffer.concat([speech, GAP]),
     stdio: 'pipe',
   });
