@@ -75,7 +75,7 @@ export function flagField(name: string): yup.BooleanSchema<boolean | undefined> 
     .transform(value => value ?? undefined);
 }
 
-export function isInstant(text: string): boolean {
+function isInstant(text: string): boolean {
   // Date.parse would read February 30 as March 2.
   return ISO_INSTANT.test(text) && moment(text, moment.ISO_8601).isValid();
 }

@@ -43,7 +43,7 @@ function problemWith(typed: string, region: string | undefined): string | undefi
 }
 
 /** The E.164 form of a mobile number as typed, or undefined if it cannot be texted. */
-export function mobileNumber(typed: string, region: string | undefined): string | undefined {
+function mobileNumber(typed: string, region: string | undefined): string | undefined {
   const compact = withoutSpaces(typed);
   return problemWith(compact, region) ? undefined : parseTyped(compact, region)?.number;
 }

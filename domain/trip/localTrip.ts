@@ -60,10 +60,8 @@ export function hasPointsToUpload(trip: LocalTrip): boolean {
   return !trip.abandoned && trip.server !== undefined && unsyncedPoints(trip) > 0;
 }
 
-export function hasUnsentChanges(trip: LocalTrip): boolean {
-  return [awaitsFiling, hasUnconfirmedEnd, hasUnconfirmedExtension, hasPointsToUpload].some(has =>
-    has(trip),
-  );
+export function hasUnconfirmedChange(trip: LocalTrip): boolean {
+  return awaitsFiling(trip) || hasUnconfirmedEnd(trip) || hasUnconfirmedExtension(trip);
 }
 
 /** The return time that the server is counting from. */

@@ -64,10 +64,11 @@ export function FirstAidStepsScreen({
           onPress={() => setPaused(!paused)}
         />
       </Progress>
-      <Screen footer={footer}>
+      <Screen key={step} footer={footer}>
         {failed && <Status icon="volume-mute" colour="warning" label={t('firstAid.noAudio')} />}
         <Card>
-          <AppText variant="title">{steps[step - 1]}</AppText>
+          {/* Smaller for CPR, as busy hands cannot scroll. */}
+          <AppText variant={isCpr ? 'heading' : 'title'}>{steps[step - 1]}</AppText>
         </Card>
         <CallForHelp />
       </Screen>

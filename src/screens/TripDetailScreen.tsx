@@ -33,7 +33,7 @@ function TripFacts({ trip, points }: { trip: Trip; points: TrackPoint[] }): Reac
   return (
     <Card>
       <Stack gap={4}>
-        <TripStatusLabel status={trip.status} />
+        <TripStatusLabel trip={trip} />
         <AppText role="heading" variant="heading">
           {describeRoute(trip)}
         </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { missingSetup } from '../../domain/account';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { AppText } from '../components/ui/AppText';
+import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { RowCard } from '../components/ui/Card';
 import { Loaded } from '../components/ui/Loaded';
@@ -32,11 +33,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           <AppText role="heading" variant="title">
             {t('welcome.heading')}
           </AppText>
+          <Banner
+            tone="primary"
+            icon="help-buoy"
+            {...t('welcome.notRescue', { returnObjects: true })}
+          />
           <RowCard>
             <Row icon="cellular-outline" {...t('welcome.file', { returnObjects: true })} />
             <Row icon="checkmark-circle-outline" {...t('welcome.end', { returnObjects: true })} />
             <Row icon="people-outline" {...t('welcome.alert', { returnObjects: true })} />
-            <Row icon="help-buoy-outline" {...t('welcome.notRescue', { returnObjects: true })} />
           </RowCard>
         </Screen>
       )}

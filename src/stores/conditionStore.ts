@@ -6,6 +6,8 @@ export interface Conditions {
   connected: boolean;
   /** Whether the newest request got any answer. */
   serverAnswers: boolean;
+  /** What the boater has just asked for is on its first way to the server. */
+  sendingChange: boolean;
   signInLost: boolean;
   clockWrong: boolean;
   lastFixFailed: boolean;
@@ -18,6 +20,7 @@ export function createConditionStore(): ConditionStore {
   return createStore<Conditions>(() => ({
     connected: true,
     serverAnswers: true,
+    sendingChange: false,
     signInLost: false,
     clockWrong: false,
     lastFixFailed: false,

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../types/storage';
 
 const USER_PREFIX = 'user/';
 
-export interface UserStorage extends KeyValueStorage {
+interface UserStorage extends KeyValueStorage {
   /** Ignores later writes, so that a slow answer cannot put data back after signing out. */
   seal(): void;
 }

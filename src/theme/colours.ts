@@ -7,7 +7,6 @@ export const lightColours = {
 
   header: '#0B2942',
   onHeader: '#FFFFFF',
-  onHeaderMuted: '#BBD3E6',
 
   sky: '#DCEEFB',
   sea: '#4FA3DF',

@@ -8,7 +8,7 @@ import { Status } from '../ui/Status';
 /** Says why the form did not go through, since the field at fault may be off screen. */
 export function SubmitButton({ label }: { label: string }): ReactNode {
   const { t } = useTranslation();
-  const { errors, status, submitCount, submitForm } = useFormikContext();
+  const { errors, isSubmitting, status, submitCount, submitForm } = useFormikContext();
   const faults = submitCount > 0 ? Object.keys(errors).length : 0;
   const problem = faults > 0 ? t('form.faults', { count: faults }) : status;
   useAnnouncement(problem);
@@ -16,7 +16,7 @@ export function SubmitButton({ label }: { label: string }): ReactNode {
   return (
     <>
       {!!problem && <Status icon="alert-circle" colour="danger" label={problem} />}
-      <Button label={label} onPress={submitForm} />
+      <Button label={label} disabled={isSubmitting} onPress={submitForm} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasUnsentChanges, mayAlert } from '../../../domain/trip/localTrip';
+import { hasPointsToUpload, hasUnconfirmedChange, mayAlert } from '../../../domain/trip/localTrip';
 import { useServices, useUser } from '../../context/ServicesContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { RowCard } from '../ui/Card';
@@ -16,7 +16,8 @@ export function AccountRows(): ReactNode {
     const onPhone = trips.store.getState();
     const consequences = [
       onPhone.some(mayAlert) && t('settings.signOutArmed'),
-      onPhone.some(hasUnsentChanges) && t('settings.signOutUnsent'),
+      onPhone.some(trip => hasUnconfirmedChange(trip) || hasPointsToUpload(trip)) &&
+        t('settings.signOutUnsent'),
       t('settings.signOutBody'),
     ];
     const message = consequences.filter(Boolean).join('\n\n');

@@ -41,6 +41,8 @@ function EmailStep({ knownEmail, onNext }: Props & { onNext: (email: string) => 
         label={t('signIn.email')}
         hint={t('signIn.emailHint')}
         readOnly={!!knownEmail}
+        returnKeyType="send"
+        onSubmitEditing={form.submitForm}
       />
       <SubmitButton label={t('signIn.sendCode')} />
       {/* The mail may have gone though the answer was lost, or an earlier code may still be good. */}
@@ -85,6 +87,7 @@ function CodeStep({
         kind="digits"
         autoComplete="one-time-code"
         autoFocus
+        onSubmitEditing={form.submitForm}
         label={t('signIn.code')}
       />
       {resent && form.submitCount === 0 && (

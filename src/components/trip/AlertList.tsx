@@ -4,6 +4,7 @@ import { formatPhone } from '../../../domain/phone';
 import { formatDayAndTime } from '../../../domain/time';
 import type { AlertLog } from '../../../domain/trip/trip';
 import { useServices } from '../../context/ServicesContext';
+import { useAccount } from '../../hooks/queries/useAccount';
 import { TextStatus } from '../contacts/TextStatus';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
@@ -19,7 +20,9 @@ function AlertRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
-  const to = recipient.includes('@') ? recipient : formatPhone(recipient, device.region());
+  const contact = useAccount().data?.contacts.find(({ phone }) => phone === recipient);
+  const address = recipient.includes('@') ? recipient : formatPhone(recipient, device.region());
+  const to = contact ? `${contact.name}, ${address}` : address;
   return (
     <Row
       title={t(`alertKinds.${kind}`)}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimeFrom } from '../../../domain/time';
-import { armedAlertAt, type LocalTrip } from '../../../domain/trip/localTrip';
+import { armedAlertAt, hasUnconfirmedChange, type LocalTrip } from '../../../domain/trip/localTrip';
 import { namesReached, protectionOf, type Protection } from '../../../domain/trip/protection';
 import { useServices } from '../../context/ServicesContext';
+import { useCondition, useIsOnline } from '../../hooks/useCondition';
 import { useNow } from '../../hooks/useNow';
 import type { Tone } from '../../theme/colours';
 import { Banner } from '../ui/Banner';
@@ -29,6 +30,20 @@ export function ProtectionBanner({ trip }: { trip: LocalTrip }): ReactNode {
   const { t } = useTranslation();
   const { zone } = useServices().device;
   const now = useNow();
+  const isOnline = useIsOnline();
+  const isSending = useCondition('sendingChange');
+
+  // An amber flash on every ordinary submit would teach boaters to ignore amber.
+  if (isSending && isOnline && hasUnconfirmedChange(trip)) {
+    return (
+      <Banner
+        tone="primary"
+        icon="cloud-upload-outline"
+        {...t('protection.sending', { returnObjects: true })}
+      />
+    );
+  }
+
   const protection = protectionOf(trip, now);
   const { tone, icon, offersOwnText } = LOOKS[protection];
   const alertedAt = trip.server?.alertedAt;

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPosition, PRECISE_WITHIN_M } from '../../../domain/position';
@@ -6,6 +6,7 @@ import { formatDayAndTime } from '../../../domain/time';
 import type { Place, TrackPoint } from '../../../domain/trip/trip';
 import { formatDistance } from '../../../domain/units';
 import { useNativeViews, useServices } from '../../context/ServicesContext';
+import { useCondition } from '../../hooks/useCondition';
 import { useUnits } from '../../hooks/usePreferences';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
@@ -46,6 +47,11 @@ export const RouteCard = memo(function RouteCard({ start, destination, points }:
   const { RouteMap } = useNativeViews();
   const [hasMap, setHasMap] = useState(true);
   const [listed, setListed] = useState(POINTS_AT_FIRST);
+  const connected = useCondition('connected');
+  useEffect(() => {
+    if (connected) setHasMap(true);
+  }, [connected]);
+
   const newestFirst = points.slice(hasMap ? -1 : -listed).reverse();
 
   return (

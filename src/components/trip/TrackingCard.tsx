@@ -5,7 +5,7 @@ import { isPointLate } from '../../../domain/trip/cadence';
 import { unsyncedPoints, type LocalTrip } from '../../../domain/trip/localTrip';
 import { useServices, useUser } from '../../context/ServicesContext';
 import { usePermission } from '../../hooks/queries/usePermission';
-import { useConditions } from '../../hooks/useConditions';
+import { useCondition } from '../../hooks/useCondition';
 import { useNow } from '../../hooks/useNow';
 import { isAllowed } from '../../types/permissions';
 import { PermissionWarning } from '../setup/TripPermissions';
@@ -19,7 +19,8 @@ export function TrackingWarnings({ trip }: { trip: LocalTrip }): ReactNode {
   const { t } = useTranslation();
   const { trips } = useUser();
   const { state } = usePermission('location');
-  const { lastFixFailed, trackerFailed } = useConditions();
+  const lastFixFailed = useCondition('lastFixFailed');
+  const trackerFailed = useCondition('trackerFailed');
   const now = useNow();
 
   if (!trip.tracked) {

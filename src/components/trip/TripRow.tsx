@@ -19,9 +19,19 @@ const LOOKS: Record<TripStatus, StatusLook> = {
   cancelled: { icon: 'remove-circle', colour: 'muted' },
 };
 
-export function TripStatusLabel({ status }: { status: TripStatus }): ReactNode {
+export function TripStatusLabel({
+  trip: { status, alertedAt, endedAt },
+}: {
+  trip: Trip;
+}): ReactNode {
   const { t } = useTranslation();
-  return <Status {...LOOKS[status]} label={t(`history.status.${status}`)} />;
+  const label = t(`history.status.${status}`);
+  return (
+    <Status
+      {...LOOKS[status]}
+      label={alertedAt && endedAt ? t('history.afterAlert', { label }) : label}
+    />
+  );
 }
 
 export function TripRow({ trip }: { trip: Trip }): ReactNode {
@@ -34,7 +44,7 @@ export function TripRow({ trip }: { trip: Trip }): ReactNode {
         detail={`${date} · ${trip.watercraft.name}`}
         onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       >
-        <TripStatusLabel status={trip.status} />
+        <TripStatusLabel trip={trip} />
       </Row>
     </Card>
   );

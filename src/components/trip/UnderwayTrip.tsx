@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalTrip } from '../../../domain/trip/localTrip';
 import { useUser } from '../../context/ServicesContext';
@@ -7,6 +7,7 @@ import { ConnectionBanner } from '../ConnectionBanner';
 import { PermissionWarning } from '../setup/TripPermissions';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 import { ContactTexts } from './ContactTexts';
 import { Countdown } from './Countdown';
 import { ProtectionBanner } from './ProtectionBanner';
@@ -18,19 +19,27 @@ export function UnderwayTrip({ trip, footer }: { trip: LocalTrip; footer: ReactN
   const { t } = useTranslation();
   const { catchUp } = useUser();
   const points = useRoutePoints(trip);
+  const [returnTimeOnOpening] = useState(trip.plan.expectedReturnAt);
+  const justExtended = trip.plan.expectedReturnAt > returnTimeOnOpening;
+
   return (
     <Screen footer={footer} onRefresh={catchUp}>
       <ProtectionBanner trip={trip} />
       <Card>
         <Countdown plan={trip.plan} />
       </Card>
+      {justExtended && (
+        <Section title={t('trip.shareNewTime')}>
+          <ShareRows trip={trip} />
+        </Section>
+      )}
       <ConnectionBanner offlineBody={t('trip.offline')} />
       <TrackingWarnings trip={trip} />
       <RouteCard start={trip.plan.start} destination={trip.plan.destination} points={points} />
       <TrackingCard trip={trip} />
       <ContactTexts trip={trip} />
       <PermissionWarning kind="notifications" />
-      <ShareRows trip={trip} />
+      {!justExtended && <ShareRows trip={trip} />}
     </Screen>
   );
 }

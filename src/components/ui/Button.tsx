@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import type { ColourName, Colours } from '../../theme/colours';
-import { BUTTON_HEIGHT, RADIUS, TOUCH_TARGET } from '../../theme/metrics';
+import { BUTTON_HEIGHT, LARGEST_BUTTON_SCALE, RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles, useTheme } from '../../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -52,7 +52,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} colour={ink} size={20} />
       )}
-      <AppText variant="strong" colour={ink} centred>
+      <AppText variant="strong" colour={ink} centred maxFontSizeMultiplier={LARGEST_BUTTON_SCALE}>
         {label}
       </AppText>
     </Touchable>
@@ -62,6 +62,7 @@ export function Button({
 const themedStyles = (colours: Colours) =>
   StyleSheet.create({
     button: {
+      flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -74,6 +75,6 @@ const themedStyles = (colours: Colours) =>
     primary: { backgroundColor: colours.primary },
     secondary: { backgroundColor: colours.card, borderWidth: 1.5, borderColor: colours.primary },
     danger: { backgroundColor: colours.card, borderWidth: 1.5, borderColor: colours.danger },
-    quiet: { minHeight: TOUCH_TARGET },
+    quiet: { flexGrow: 0, minHeight: TOUCH_TARGET },
     disabled: { opacity: 0.45 },
   });

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { problemText } from '../../services/problemText';
+import { isSignInLost } from '../../services/signedInClient';
 import { useTheme } from '../../theme/ThemeContext';
+import { SignInAgainButton } from '../setup/SignInAgainButton';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -35,7 +37,11 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
         title={t('problem.notLoaded')}
         body={problemText(query.error)}
       >
-        <Button label={t('action.retry')} onPress={query.refetch} />
+        {isSignInLost(query.error) ? (
+          <SignInAgainButton />
+        ) : (
+          <Button label={t('action.retry')} onPress={query.refetch} />
+        )}
       </EmptyState>
     </Screen>
   );

@@ -64,7 +64,9 @@ export function Screen({ children, ...frame }: Props): ReactNode {
   const reveal = useCallback((field: View, attempt: number) => {
     if (revealed.current === attempt || !content.current) return;
     revealed.current = attempt;
-    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+    field.measureLayout(content.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: Math.max(y - 2 * GUTTER, 0) }),
+    );
   }, []);
 
   return (

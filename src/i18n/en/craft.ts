@@ -64,7 +64,7 @@ export const craft = {
     },
     features: {
       label: 'Features that stand out',
-      placeholder: 'e.g. red canopy, stripe on the bow',
+      placeholder: 'e.g. red canopy',
     },
     engine: { label: 'Engine', placeholder: 'e.g. 90 hp black outboard' },
     radios: 'Radio',

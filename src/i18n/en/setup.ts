@@ -31,8 +31,8 @@ export const setup = {
       detail: 'They get your last position and what to do, even if your phone is dead.',
     },
     notRescue: {
-      title: 'We do not call rescue services',
-      detail: 'Your contacts do. In danger, use VHF channel 16 or call the emergency number.',
+      title: 'We alert your contacts, not rescue services',
+      body: 'It is your contacts who call for help. In danger, use VHF channel 16 or call the emergency number.',
     },
     start: 'Get started',
     steps: {

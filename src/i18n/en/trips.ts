@@ -1,5 +1,9 @@
 export const trips = {
   protection: {
+    sending: {
+      title: 'Sending…',
+      body: 'Not confirmed yet. Wait for the answer before you put the phone away.',
+    },
     protected: {
       title: 'Protected',
       body: 'If you have not ended this trip by {{time}}, your contacts will be alerted.',
@@ -64,6 +68,7 @@ export const trips = {
     },
     fixNumber: 'Fix the number',
     sendFromPhone: 'Send from my phone',
+    shareNewTime: 'Tell your contacts the new time',
     share: 'Share update',
     shareHint: 'Your position and return time',
     copyLink: 'Copy trip link',
@@ -99,7 +104,7 @@ export const trips = {
   extend: {
     open: 'Extend',
     title: 'Extend return time',
-    body: 'Contacts are not texted. To tell them, use Share update afterwards.',
+    body: 'The alert moves with it. Contacts are not texted.',
     by: '+{{span}}, to {{time}}',
     custom: 'Pick another time',
     until: 'Set to {{time}}',
@@ -172,6 +177,7 @@ export const trips = {
       ended: 'Ended',
       cancelled: 'Did not go',
     },
+    afterAlert: '{{label}}, after an alert',
     filed: 'Filed',
     ended: 'Ended at',
     distance: 'Distance',

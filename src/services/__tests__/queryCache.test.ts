@@ -1,9 +1,9 @@
 import { memoryStorage } from '../../../test/fakes/memoryStorage';
 import { openQueryCache, QUERY_KEYS } from '../queryCache';
 
-async function afterRestart(use) {
+async function afterRestart(fill) {
   const storage = memoryStorage();
-  await use((await openQueryCache(storage)).queries);
+  await fill((await openQueryCache(storage)).queries);
   await new Promise(resolve => setTimeout(resolve, 20));
   return (await openQueryCache(storage)).queries;
 }

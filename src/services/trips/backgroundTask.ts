@@ -11,7 +11,7 @@ import type { TripStore } from '../../stores/tripStore';
 import type { Adapters } from '../../types/adapters';
 import { isAllowed } from '../../types/permissions';
 
-export interface BackgroundTask {
+interface BackgroundTask {
   /** Starts or stops the tracker to match the stored trips. */
   refresh(): Promise<void>;
   /** Starts it anew, as permissions may have changed or the system may have stopped it. */

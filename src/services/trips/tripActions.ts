@@ -5,6 +5,7 @@ import { isUnderway, newLocalTrip, type LocalTrip } from '../../../domain/trip/l
 import { planChoicesSchema } from '../../../domain/trip/schema';
 import { latestReturn, returnTimeRefusal } from '../../../domain/trip/timeline';
 import type { PlanChoices, TripPlan } from '../../../domain/trip/trip';
+import type { ConditionStore } from '../../stores/conditionStore';
 import type { PreferenceStore } from '../../stores/preferenceStore';
 import type { TripStore } from '../../stores/tripStore';
 import type { Adapters } from '../../types/adapters';
@@ -27,6 +28,7 @@ export interface TripActions {
 }
 
 interface Dependencies extends Pick<Adapters, 'clock' | 'device'> {
+  conditions: ConditionStore;
   preferences: PreferenceStore;
   recorder: Recorder;
   sync: TripSync;
@@ -34,14 +36,20 @@ interface Dependencies extends Pick<Adapters, 'clock' | 'device'> {
 }
 
 export function createTripActions(dependencies: Dependencies): TripActions {
-  const { clock, device, preferences, recorder, sync, trips } = dependencies;
+  const { clock, conditions, device, preferences, recorder, sync, trips } = dependencies;
+
+  async function sendChange(): Promise<void> {
+    conditions.setState({ sendingChange: true });
+    await sync.run();
+    conditions.setState({ sendingChange: false });
+  }
 
   async function addFix(tripId: string): Promise<void> {
     if (await recorder.recordNow(tripId)) await sync.run();
   }
 
   function syncThenAddFix(tripId: string): void {
-    void sync.run();
+    void sendChange();
     void inBackground(addFix(tripId));
   }
 
@@ -99,7 +107,7 @@ export function createTripActions(dependencies: Dependencies): TripActions {
           throw new Refusal('return_not_later');
         return { plan: { ...plan, expectedReturnAt: toInstant(returnAt) } };
       });
-      void sync.run();
+      void sendChange();
     },
 
     async end(tripId, { cancelled }) {

@@ -9,6 +9,8 @@ import type { TripStore } from '../../stores/tripStore';
 import type { Call } from '../apiClient';
 import { isSignInLost } from '../signedInClient';
 
+const FIRST_BATCH = 10;
+
 /** Each sends one thing and stores the answer or refusal. It rejects if it should be sent again. */
 export interface TripRequests {
   file(trip: LocalTrip): Promise<void>;
@@ -23,6 +25,17 @@ interface Dependencies {
   clock: Clock;
   points: PointLog;
   trips: TripStore;
+}
+
+/** The first is small, so that a flicker of signal is enough to get the newest position through. */
+function* batches(first: number, end: number): Generator<[from: number, to: number]> {
+  let size: number = FIRST_BATCH;
+  let from = first;
+  while (from < end) {
+    yield [from, Math.min(from + size, end)];
+    from += size;
+    size = LIMITS.pointsPerCall;
+  }
 }
 
 export function createTripRequests({ call, clock, points, trips }: Dependencies): TripRequests {
@@ -75,8 +88,7 @@ export function createTripRequests({ call, clock, points, trips }: Dependencies)
     },
 
     async upload({ plan: { id: tripId }, pointsUploaded, pointsRecorded, newestPoint: latest }) {
-      for (let from = pointsUploaded; from < pointsRecorded; from += LIMITS.pointsPerCall) {
-        const to = Math.min(from + LIMITS.pointsPerCall, pointsRecorded);
+      for (const [from, to] of batches(pointsUploaded, pointsRecorded)) {
         const batch = await points.read(tripId, from, to);
         const refusal = await settle(
           tripId,

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sentMessages, signUp } from '../../support/stack';
 
-export const PROFILE = {
+const PROFILE = {
   fullName: 'Maya Lindqvist',
   address: '12 Dock St',
   phone: '+12065550142',
   units: 'imperial',
 };
 
-export const KAYAK = {
+const KAYAK = {
   type: 'kayak',
   name: 'Otter',
   lengthValue: 17,
@@ -17,7 +17,7 @@ export const KAYAK = {
   trimColour: 'black',
 };
 
-export const CONTACTS = ['Jonah', 'Priya', 'Owen', 'Rosa', 'Kai'].map((name, index) => ({
+const CONTACTS = ['Jonah', 'Priya', 'Owen', 'Rosa', 'Kai'].map((name, index) => ({
   name,
   phone: `+1206555017${index}`,
 }));

@@ -45,12 +45,12 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
-test('a backlog goes oldest first, 500 points a request', async () => {
+test('a backlog goes oldest first: a small request, then 500 points at a time', async () => {
   const { sent } = await syncOnce([filed({ pointsRecorded: 1008 })]);
   expect(sent.map(({ points }) => [points[0].id, points.length])).toEqual([
-    [0, 500],
-    [500, 500],
-    [1000, 8],
+    [0, 10],
+    [10, 500],
+    [510, 498],
   ]);
 });
 
