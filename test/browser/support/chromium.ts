@@ -16,14 +16,14 @@ function findChromium() {
   throw new Error('The browser tests need Chromium. Put it on PATH, or set CHROMIUM_PATH to it.');
 }
 
+export const startChromium = (flags = []) =>
+  chromium.launch({ executablePath: findChromium(), args: [...OFFLINE, ...flags] });
+
 /** Gives a function that opens a phone-sized page, which is closed after the test. */
 export function launchChromium(flags = SOFTWARE_WEBGL) {
   let browser;
   beforeAll(async () => {
-    browser = await chromium.launch({
-      executablePath: findChromium(),
-      args: [...OFFLINE, ...flags],
-    });
+    browser = await startChromium(flags);
   });
   afterEach(() => Promise.all((browser?.contexts() ?? []).map(context => context.close())));
   afterAll(() => browser?.close());
