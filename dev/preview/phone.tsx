@@ -15,7 +15,7 @@ import { browserAudio, browserStorage, filePhotoPicker } from './browserAdapters
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { phone } from './sharedPhone';
 
-const TICK_EVERY = 500;
+const TICK_EVERY = 300;
 
 const auth = initializeAuth(initializeApp({ apiKey: 'dev', projectId: DEV_PROJECT }), {
   persistence: browserLocalPersistence,

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Polyline, Text } from 'react-native-svg';
 import type { Position } from '../../domain/position';
 import { sketchRoute, type Pixel } from '../../domain/routeSketch';
@@ -38,9 +38,10 @@ function Chart({ phone, onUnavailable, onTap, children }: ChartProps): ReactNode
     onTap?.(nativeEvent.locationX - size.width / 2, size.height / 2 - nativeEvent.locationY);
 
   return (
-    <Pressable
+    <View
       aria-label="Map"
-      onPressIn={tap}
+      onStartShouldSetResponder={() => onTap !== undefined}
+      onResponderRelease={tap}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[StyleSheet.absoluteFill, { backgroundColor: colours.primaryWash }]}
     >
@@ -50,7 +51,7 @@ function Chart({ phone, onUnavailable, onTap, children }: ChartProps): ReactNode
           Preview map
         </Text>
       </Svg>
-    </Pressable>
+    </View>
   );
 }
 

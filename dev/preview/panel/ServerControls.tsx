@@ -7,6 +7,17 @@ import { Choice } from './Choice';
 
 const JUMPS = [1, 10, 15, 30, 60, 240];
 
+const STEP_MINUTES = 15;
+const PAUSE_FOR_PHONE = 400;
+
+/** In steps, so that no reminder is skipped and the phone uploads its points on the way. */
+async function fastForward(minutes: number): Promise<void> {
+  for (let left = minutes; left > 0; left -= STEP_MINUTES) {
+    await axios.post('/dev/clock', { advanceMinutes: Math.min(left, STEP_MINUTES) });
+    await new Promise(resolve => setTimeout(resolve, PAUSE_FOR_PHONE));
+  }
+}
+
 function Fault({ name, ...choice }: { name: string; label: string; options: string[] }): ReactNode {
   const [value, setValue] = useState('ok');
   const set = (fault: string): unknown =>
@@ -17,7 +28,7 @@ function Fault({ name, ...choice }: { name: string; label: string; options: stri
 export function ServerControls(): ReactNode {
   const { data: clock } = useQuery({ queryKey: ['clock'], queryFn: () => axios.get('/dev/clock') });
   const jump = useMutation({
-    mutationFn: (advanceMinutes: number) => axios.post('/dev/clock', { advanceMinutes }),
+    mutationFn: fastForward,
     networkMode: 'always',
   });
 
