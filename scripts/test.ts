@@ -4,9 +4,6 @@ import { freePort } from '../dev/stack/ports';
 import { runScript, startChild } from '../dev/stack/processes';
 import { startStack } from '../dev/stack/stack';
 
-// Trip View offers its map only when there is a token. The browser tests answer the map's requests.
-const MAPBOX_TOKEN = 'pk.test';
-
 runScript(async onStop => {
   const ports = {
     page: await freePort(),
@@ -16,7 +13,7 @@ runScript(async onStop => {
     firestore: await freePort(),
     smtp: await freePort(),
   };
-  const { addresses, emulators, page } = await startStack(ports, onStop, MAPBOX_TOKEN);
+  const { addresses, emulators, page } = await startStack(ports, onStop);
   await page.listen();
 
   const jest = startChild('jest', process.argv.slice(2), {

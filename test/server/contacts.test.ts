@@ -118,6 +118,15 @@ describe('during a trip', () => {
     expect(server.readersOf('plan')).toEqual([PHONES[1]]);
   });
 
+  it('a change of name sends no plan text that was skipped as too late', async () => {
+    const plan = boater.plan();
+    server.clock.advance(65);
+    await boater.file(plan);
+    await save({ ...sam, name: 'Samuel' });
+
+    expect(server.sms.sent).toEqual([]);
+  });
+
   it('a deleted contact is not alerted', async () => {
     await boater.file();
     await save(aContact({ phone: PHONES[1] }));

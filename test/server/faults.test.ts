@@ -159,6 +159,22 @@ describe('one malformed trip', () => {
   });
 });
 
+it('reaches an overdue trip behind more than a page of malformed ones', async () => {
+  const batch = server.db.batch();
+  for (let count = 0; count < 260; count++) {
+    batch.set(server.db.doc(`users/${count}/trips/broken`), {
+      nextDueAt: minute(0),
+      alertOwedAt: minute(0),
+    });
+  }
+  await batch.commit();
+  await boater.file();
+  server.sms.connections = 50;
+  await server.sweepAfter(90);
+
+  expect(server.readersOf('overdue')).toEqual(THREE);
+});
+
 describe('no alert waits for', () => {
   it('reminders that hang', async () => {
     await fileOthers({ expectedReturnAt: minute(70) });

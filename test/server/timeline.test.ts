@@ -49,6 +49,19 @@ describe('a trip that is not ended', () => {
     expect(server.push.sent).toEqual([]);
   });
 
+  it.each([
+    ['the second reminder', 15, 1],
+    ['the alert', 30, 0],
+  ])('drops a reminder that is still unsent when %s is due', async (_, minutes, reminders) => {
+    await boater.file();
+    server.push.fail();
+    await server.sweepAfter(60);
+    server.push.work();
+    await server.sweepAfter(minutes);
+
+    expect(server.push.sent).toHaveLength(reminders);
+  });
+
   it('alerts 30 real minutes after T on the night the clocks go back', async () => {
     server.clock.set(Date.parse('2027-11-07T04:45Z'));
     const trip = await boater.file({ timeZone: 'America/New_York' });
