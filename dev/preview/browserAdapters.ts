@@ -1,8 +1,8 @@
 import type { AudioPlayer } from '../../src/types/device';
-import type { KeyValueStorage } from '../../src/types/storage';
+import type { PhoneStorage } from '../../src/types/storage';
 import type { PhotoPicker } from '../../src/types/systemUi';
 
-export const browserStorage: KeyValueStorage = {
+export const browserStorage: PhoneStorage = {
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { isOnEarth, type Position } from '../position';
 import { MINUTE, SECOND } from '../time';
 import type { LocalTrip } from './localTrip';
 
@@ -8,8 +9,8 @@ const SLOT_OPENS_EARLY = 30 * SECOND;
 const WAIT_FOR_FIX = 90 * SECOND;
 
 /** Phones hand out cached fixes of any age, and a receiver can report a wild date. */
-export function isFresh(takenAt: number, now: number): boolean {
-  return Math.abs(now - takenAt) <= LIMITS.clockDriftMinutes * MINUTE;
+export function isUsableFix(fix: Position & { takenAt: number }, now: number): boolean {
+  return isOnEarth(fix) && Math.abs(now - fix.takenAt) <= LIMITS.clockDriftMinutes * MINUTE;
 }
 
 function slotAt(trip: LocalTrip, at: number): number {

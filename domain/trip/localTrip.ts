@@ -1,3 +1,4 @@
+import type { Instant } from '../time';
 import { alertTime } from './timeline';
 import { isOpen, type TrackPoint, type Trip, type TripEnd, type TripPlan } from './trip';
 
@@ -5,6 +6,8 @@ import { isOpen, type TrackPoint, type Trip, type TripEnd, type TripPlan } from 
 export interface LocalTrip {
   /** Its return time includes any extension, confirmed or not. */
   plan: TripPlan;
+  /** The return time as filed, which the server may hold even though it never answered. */
+  filedReturnAt: Instant;
   end?: TripEnd;
   /** The plan that took over when the boater said "I'm OK, still out". */
   continuedAs?: string;
@@ -27,7 +30,13 @@ export interface LocalTrip {
 }
 
 export function newLocalTrip(plan: TripPlan): LocalTrip {
-  return { plan, tracked: true, pointsRecorded: 0, pointsUploaded: 0 };
+  return {
+    plan,
+    filedReturnAt: plan.expectedReturnAt,
+    tracked: true,
+    pointsRecorded: 0,
+    pointsUploaded: 0,
+  };
 }
 
 /** The server has it open, or may have: a request can arrive though its answer is lost. */
@@ -38,6 +47,14 @@ export function mayAlert(trip: LocalTrip): boolean {
 /** The boater is still out. */
 export function isUnderway(trip: LocalTrip): boolean {
   return mayAlert(trip) && !trip.end;
+}
+
+export function wasEndedElsewhere(trip: LocalTrip): boolean {
+  return trip.server !== undefined && !trip.end && !mayAlert(trip);
+}
+
+export function isRefused(trip: LocalTrip): boolean {
+  return isUnderway(trip) && trip.refusal !== undefined;
 }
 
 export function awaitsFiling(trip: LocalTrip): boolean {
@@ -64,9 +81,9 @@ export function hasUnconfirmedChange(trip: LocalTrip): boolean {
   return awaitsFiling(trip) || hasUnconfirmedEnd(trip) || hasUnconfirmedExtension(trip);
 }
 
-/** The return time that the server is counting from. */
-export function armedReturnAt({ server, plan }: LocalTrip): number {
-  return Date.parse((server ?? plan).expectedReturnAt);
+/** The return time that the server is counting from, or the earliest that it may be. */
+export function armedReturnAt({ server, filedReturnAt }: LocalTrip): number {
+  return Date.parse(server?.expectedReturnAt ?? filedReturnAt);
 }
 
 export function armedAlertAt(trip: LocalTrip): number {
@@ -77,4 +94,9 @@ export function armedAlertAt(trip: LocalTrip): number {
 
 export function lastKnownPoint(trip: LocalTrip): TrackPoint | undefined {
   return trip.newestPoint ?? trip.server?.lastPoint;
+}
+
+/** The plan that "I'm OK, still out" put in this trip's place, for as long as the boater is out on it. */
+export function successorOf({ continuedAs }: LocalTrip, all: LocalTrip[]): LocalTrip | undefined {
+  return all.find(next => next.plan.id === continuedAs && isUnderway(next));
 }

@@ -12,6 +12,7 @@ export type Protection =
   | 'endUnconfirmed'
   /** No answer to the filing ever came, but the request may have arrived. */
   | 'endOfUnfiledPlan'
+  | 'extensionOfUnfiledPlan'
   /** An End or extension was still unconfirmed when the alert time passed. */
   | 'changeTooLate'
   /** The alert time has passed, and the server has not said that it acted. */
@@ -35,6 +36,11 @@ export function isPastAlert(trip: LocalTrip, now: number): boolean {
   return trip.server.status === 'overdue_alerted' || now >= armedAlertAt(trip);
 }
 
+function unanswered(trip: LocalTrip): Protection {
+  if (trip.end) return 'endOfUnfiledPlan';
+  return hasUnconfirmedExtension(trip) ? 'extensionOfUnfiledPlan' : 'notProtected';
+}
+
 function pastAlert(trip: LocalTrip): Protection {
   if (trip.end || hasUnconfirmedExtension(trip)) return 'changeTooLate';
   if (trip.server?.status !== 'overdue_alerted') return 'alertDue';
@@ -44,7 +50,7 @@ function pastAlert(trip: LocalTrip): Protection {
 /** What can truthfully be said of a trip that may still alert: never more than the server confirmed. */
 export function protectionOf(trip: LocalTrip, now: number): Protection {
   if (trip.refusal) return 'refused';
-  if (!trip.server) return trip.end ? 'endOfUnfiledPlan' : 'notProtected';
+  if (!trip.server) return unanswered(trip);
   if (isPastAlert(trip, now)) return pastAlert(trip);
   if (trip.end) return 'endUnconfirmed';
   if (hasUnconfirmedExtension(trip)) return 'extensionUnconfirmed';

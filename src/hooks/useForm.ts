@@ -54,8 +54,8 @@ export function useForm<Typed extends FormikValues, Clean>(
   });
 
   usePreventRemove(askBeforeLeaving && form.dirty, async ({ data }) => {
-    // Out of focus, it is a later step of the same flow that is closing this one.
-    const losesNothing = done.current || !navigation.isFocused();
+    // The stack is reset only by submitting a plan, which is what New Plan's form was for.
+    const losesNothing = done.current || data.action.type === 'RESET';
     if (
       losesNothing ||
       (await confirm(t('form.leaveTitle'), t('form.leaveBody'), t('action.discard')))

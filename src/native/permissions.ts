@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { isLocationEnabled } from 'react-native-device-info';
 import {
   canScheduleExactAlarms,
   checkLocationAccuracy,
@@ -11,7 +12,12 @@ import {
   type Permission,
   type PermissionStatus,
 } from 'react-native-permissions';
-import type { PermissionKind, Permissions, PermissionState } from '../types/permissions';
+import {
+  isAllowed,
+  type PermissionKind,
+  type Permissions,
+  type PermissionState,
+} from '../types/permissions';
 
 type Mode = 'check' | 'request';
 
@@ -46,6 +52,11 @@ async function iosLocation(mode: Mode): Promise<PermissionState> {
   return always === 'granted' && (await checkLocationAccuracy()) === 'full' ? 'granted' : 'limited';
 }
 
+/** Android's permissions stay granted while the system's own Location switch is off. */
+async function isLocationSwitchedOff(): Promise<boolean> {
+  return Platform.OS === 'android' && !(await isLocationEnabled());
+}
+
 async function androidLocation(mode: Mode): Promise<PermissionState> {
   // Android ignores a request for the precise location alone.
   const [precise, approximate] = await statesOf(mode, [
@@ -53,6 +64,8 @@ async function androidLocation(mode: Mode): Promise<PermissionState> {
     ANDROID.ACCESS_COARSE_LOCATION,
   ]);
   if (precise !== 'granted') return approximate === 'granted' ? 'limited' : precise;
+  // Not blocked, so that the tracker runs and has a fix as soon as the switch is turned on.
+  if (await isLocationSwitchedOff()) return 'limited';
   if (Number(Platform.Version) < ANDROID_10) return 'granted';
   const always = await stateOf(mode, ANDROID.ACCESS_BACKGROUND_LOCATION);
   return always === 'granted' ? 'granted' : 'limited';
@@ -84,8 +97,7 @@ const KINDS = { location, notifications, contacts, bluetooth };
 
 /** Whether GPS can be used without the system showing a prompt. */
 export async function mayLocate(): Promise<boolean> {
-  const state = await location('check');
-  return state === 'granted' || state === 'limited';
+  return isAllowed(await location('check'));
 }
 
 export function createPermissions(): Permissions {
@@ -105,6 +117,9 @@ export function createPermissions(): Permissions {
     },
 
     async openSettings(kind) {
+      if (kind === 'location' && (await isLocationSwitchedOff())) {
+        return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+      }
       if (kind !== 'notifications') return openSettings('application');
       const lacksOnlyAlarms = (await notifications('check')) === 'limited';
       return openSettings(lacksOnlyAlarms ? 'alarms' : 'notifications');

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import type { Tracker } from '../types/location';
@@ -14,14 +15,9 @@ function mayCallReady(): boolean {
 export function createTracker(mayLocate: () => Promise<boolean>): Tracker {
   let wanted: TrackingNotice | undefined;
   let running: TrackingNotice | undefined;
-  let lastChange = Promise.resolve();
   const releaseTimers = keepTimersRunning(() => wanted !== undefined);
-
-  /** One change at a time, so that a slow start cannot undo the stop that followed it. */
-  function inTurn(change: () => Promise<void>): Promise<void> {
-    lastChange = lastChange.then(change, change);
-    return lastChange;
-  }
+  // One change at a time, so that a slow start cannot undo the stop that followed it.
+  const inTurn = pLimit(1);
 
   async function run(notice: TrackingNotice): Promise<void> {
     if (running?.title === notice.title && running.body === notice.body) return;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SETUP_STEPS, type Account } from '../../domain/account';
+import { SETUP_STEPS, type Account, type SetupStep } from '../../domain/account';
 import { AddContactButtons } from '../components/contacts/AddContactButtons';
 import { ContactList } from '../components/contacts/ContactList';
 import { ProfileForm } from '../components/setup/ProfileForm';
@@ -17,7 +17,7 @@ import type { OnboardingStep, ScreenProps } from '../types/routes';
 const STEPS: OnboardingStep[] = [...SETUP_STEPS, 'permissions'];
 
 interface StepProps {
-  step: OnboardingStep;
+  step: SetupStep;
   account: Account;
   onNext: () => unknown;
 }
@@ -41,12 +41,6 @@ function Step({ step, account: { profile, watercraft, contacts }, onNext }: Step
           />
         </Screen>
       );
-    case 'permissions':
-      return (
-        <Screen footer={<Button label={t('action.done')} onPress={onNext} />}>
-          <TripPermissions />
-        </Screen>
-      );
   }
 }
 
@@ -58,6 +52,7 @@ export function OnboardingScreen({
 }: ScreenProps<'Onboarding'>): ReactNode {
   const { t } = useTranslation();
   const { preferences } = useUser();
+  const account = useAccount();
   const index = STEPS.indexOf(step);
   const following = STEPS[index + 1];
 
@@ -72,9 +67,15 @@ export function OnboardingScreen({
       <Progress step={index + 1} total={STEPS.length}>
         {following && <Button kind="quiet" label={t('action.skip')} onPress={next} />}
       </Progress>
-      <Loaded query={useAccount()}>
-        {account => <Step step={step} account={account} onNext={next} />}
-      </Loaded>
+      {step === 'permissions' ? (
+        <Screen footer={<Button label={t('action.done')} onPress={next} />}>
+          <TripPermissions />
+        </Screen>
+      ) : (
+        <Loaded query={account}>
+          {loaded => <Step step={step} account={loaded} onNext={next} />}
+        </Loaded>
+      )}
     </>
   );
 }

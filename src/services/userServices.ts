@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { SECOND } from '../../domain/time';
-import type { LocalTrip } from '../../domain/trip/localTrip';
+import { wasEndedElsewhere, type LocalTrip } from '../../domain/trip/localTrip';
 import { createConditionStore, type ConditionStore } from '../stores/conditionStore';
 import { openPreferenceStore, type PreferenceStore } from '../stores/preferenceStore';
 import { userStorage } from '../stores/userStorage';
@@ -75,8 +75,10 @@ export async function openUserServices(
       if (reconnected) void catchUp();
     }),
     trips.store.subscribe((current, previous) => {
-      if (statusesOf(current) !== statusesOf(previous))
-        void refresh(QUERY_KEYS.history, QUERY_KEYS.tripDetail);
+      if (statusesOf(current) === statusesOf(previous)) return;
+      void refresh(QUERY_KEYS.history, QUERY_KEYS.tripDetail);
+      // The other phone may have filed a new plan in its place.
+      if (current.some(wasEndedElsewhere)) void refresh(QUERY_KEYS.account);
     }),
   ];
 

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../types/storage';
+import type { KeyValueStorage, PhoneStorage } from '../types/storage';
 
 const USER_PREFIX = 'user/';
 
@@ -22,17 +22,13 @@ export function userStorage(storage: KeyValueStorage, uid: string): UserStorage 
       const values = await storage.getMany(keys.map(full));
       return Object.fromEntries(keys.map(key => [key, values[full(key)]]));
     },
-    async getAllKeys() {
-      const keys = await storage.getAllKeys();
-      return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
-    },
     seal() {
       sealed = true;
     },
   };
 }
 
-export async function eraseAllUsers(storage: KeyValueStorage): Promise<void> {
+export async function eraseAllUsers(storage: PhoneStorage): Promise<void> {
   const keys = await storage.getAllKeys();
   await storage.removeMany(keys.filter(key => key.startsWith(USER_PREFIX)));
 }

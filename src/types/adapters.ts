@@ -6,7 +6,7 @@ import type { AudioPlayer, Device, Haptics, Network } from './device';
 import type { Locator, PlaceSearch, Tracker } from './location';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
-import type { KeyValueStorage } from './storage';
+import type { PhoneStorage } from './storage';
 import type { AddressBook, Dialogs, PhotoPicker, Sharing } from './systemUi';
 
 /** Everything outside the app's own code. Each entry point hands in its own set. */
@@ -17,7 +17,7 @@ export interface Adapters {
   /** Where Firebase Hosting serves the privacy page. */
   siteUrl: string;
   clock: Clock;
-  storage: KeyValueStorage;
+  storage: PhoneStorage;
   device: Device;
   network: Network;
   permissions: Permissions;

@@ -1,9 +1,9 @@
 export type PermissionKind = 'location' | 'notifications' | 'contacts' | 'bluetooth';
 
 /**
- * `limited` is location that is approximate or only while using the app, notifications without
- * Android's exact alarms, or a chosen few of the contacts. `blocked` can be changed only in the
- * system's Settings.
+ * `limited` is location that is approximate, only while using the app, or switched off on Android;
+ * notifications without Android's exact alarms; or a chosen few of the contacts. `blocked` can be
+ * changed only in the system's Settings.
  */
 export type PermissionState = 'granted' | 'limited' | 'askable' | 'blocked';
 

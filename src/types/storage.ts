@@ -5,5 +5,8 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   removeMany(keys: string[]): Promise<void>;
+}
+
+export interface PhoneStorage extends KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }

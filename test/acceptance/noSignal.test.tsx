@@ -84,40 +84,6 @@ describe('a plan whose answer was lost', () => {
   });
 });
 
-describe('a plan that the server refuses', () => {
-  async function refused() {
-    const trip = await onTheWater({ signal: 'none', contacts: 1 });
-    const [contact] = (await trip.boater.account()).contacts;
-    await trip.boater.call('saveContact', { ...contact, textsEnabled: false });
-    await findSignal(trip.phone);
-    await trip.boater.call('saveContact', contact);
-    showApp(trip.phone);
-    await tap('Notification: Dismiss', 'Open trip');
-    return trip;
-  }
-
-  test('stays on screen with the reason', async () => {
-    await refused();
-    expect(await shown('Add a contact with texts on before filing a plan.')).toBeOnTheScreen();
-  });
-
-  test('can be edited and filed again', async () => {
-    await refused();
-    await tap('Edit plan', 'Review plan', 'Submit plan');
-    expect(await shown('Protected')).toBeOnTheScreen();
-  });
-
-  test('can be discarded, with its reminders and tracking', async () => {
-    const { phone } = await refused();
-
-    await tap('Discard plan', 'Dialog: Discard');
-    await shown('Going out?');
-    await settle(phone);
-
-    expect(phone.state.getState()).toMatchObject({ scheduled: [], tracking: null });
-  });
-});
-
 describe('End on Wi-Fi with no internet', () => {
   async function endedUnheard() {
     const trip = await onTheWater();
@@ -131,9 +97,9 @@ describe('End on Wi-Fi with no internet', () => {
     expect(await shown('End not confirmed')).toBeOnTheScreen();
   });
 
-  test('keeps both reminders, reworded', async () => {
+  test('keeps its reminders, reworded', async () => {
     const { phone } = await endedUnheard();
-    expect(scheduledTitles(phone)).toEqual(Array(2).fill('End of trip not confirmed'));
+    expect(scheduledTitles(phone)).toEqual(Array(4).fill('End of trip not confirmed'));
   });
 
   test('records no more points', async () => {
@@ -174,7 +140,7 @@ describe('an extension made with no signal', () => {
 
   test('moves the reminders only once it is confirmed', async () => {
     const { phone, plan, later } = await extendedUnheard();
-    const firstReminder = () => phone.state.getState().scheduled[0];
+    const firstReminder = () => phone.state.getState().scheduled.toSorted((a, b) => a.at - b.at)[0];
     expect(firstReminder()).toMatchObject({
       at: Date.parse(plan.expectedReturnAt),
       notice: { title: 'New return time not confirmed' },

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { newestCode } from './support/boater';
 import { fillIn, showApp, shown, tap } from './support/screens';
 import { newPhone, passMinutes } from './support/testPhone';
+import { onTheWater } from './support/trips';
 
-async function askForCode(typed = address => address) {
+async function askForCode(typed = address => address, email = `${randomUUID()}@example.com`) {
   const phone = newPhone();
-  const email = `${randomUUID()}@example.com`;
   await phone.launch();
   showApp(phone);
   await fillIn({ 'E-mail address': typed(email) });
@@ -59,6 +59,13 @@ test('no network says so, and the typed code can be sent again', async () => {
   await tap('Sign in');
 
   expect(await shown('How it works')).toBeOnTheScreen();
+});
+
+test('someone who signs in with a trip open goes straight to it', async () => {
+  const { boater } = await onTheWater();
+  const { code } = await askForCode(undefined, boater.email);
+  await enterCode(code);
+  expect(await shown('Open trip')).toBeOnTheScreen();
 });
 
 describe('the set-up steps', () => {

@@ -92,14 +92,22 @@ test('a low battery brings one notification', async () => {
 });
 
 test('without a map, the points are listed as text', async () => {
-  const { boater, phone, plan } = await onActiveTrip({ signal: 'none' });
+  const { phone, plan } = await onActiveTrip({ signal: 'none' });
   await shown('Map not available');
 
   await passMinutes(20);
+
+  const points = await phone.user.trips.points.read(plan.id, 0, 3);
+  expect(await Promise.all(points.map(point => shown(formatPosition(point))))).toHaveLength(3);
+});
+
+test('the map comes back with the signal', async () => {
+  const { phone } = await onActiveTrip({ signal: 'none' });
+  await shown('Map not available');
+
   await findSignal(phone);
 
-  const { points } = await boater.trip(plan.id);
-  expect(await Promise.all(points.map(point => shown(formatPosition(point))))).toHaveLength(3);
+  expect(await screen.findByLabelText('Map')).toBeOnTheScreen();
 });
 
 test('the countdown does not redraw the map', async () => {

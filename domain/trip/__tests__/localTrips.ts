@@ -30,3 +30,15 @@ export const filed = (changes = {}) => unfiled({ server: answer(), ...changes })
 
 export const ENDED = { end: { tripId: PLAN.id, endedAt: iso('13:00') } };
 export const EXTENDED = { plan: { ...PLAN, expectedReturnAt: iso('16:00') } };
+
+export const NEXT_PLAN = {
+  ...PLAN,
+  id: '33333333-3333-4333-8333-333333333333',
+  expectedReturnAt: iso('17:00'),
+};
+
+/** The two trips after "I'm OK, still out", before the server has heard of it. */
+export const stillOut = (changes = {}) => [
+  filed({ ...ENDED, continuedAs: NEXT_PLAN.id }),
+  { ...newLocalTrip(NEXT_PLAN), ...changes },
+];

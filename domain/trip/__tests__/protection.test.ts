@@ -17,6 +17,7 @@ test.each([
   ['an unconfirmed extension', '14:30', 'changeTooLate', filed(EXTENDED)],
   ['an unconfirmed End', '13:00', 'endUnconfirmed', filed(ENDED)],
   ['an unconfirmed End', '14:30', 'changeTooLate', filed(ENDED)],
+  ['an extension of a plan with no answer', '13:00', 'extensionOfUnfiledPlan', unfiled(EXTENDED)],
   ['an End of a plan with no answer', '13:00', 'endOfUnfiledPlan', unfiled(ENDED)],
   [
     'an alert that reached nobody',

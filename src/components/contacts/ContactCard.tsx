@@ -49,7 +49,7 @@ export function ContactCard({
             <AppText>{t(textsEnabled ? 'contacts.textsOn' : 'contacts.textsOff')}</AppText>
           </Stack>
           <Switch
-            aria-label={t('contacts.textsTo', { name })}
+            accessibilityLabel={t('contacts.textsTo', { name })}
             value={toggle.busy ? !textsEnabled : textsEnabled}
             onValueChange={toggle.run}
             trackColor={{ true: colours.primary, false: colours.outline }}

@@ -1,6 +1,7 @@
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { AppText } from '../ui/AppText';
@@ -12,10 +13,15 @@ export function PeopleField(): ReactNode {
   const { t } = useTranslation();
   const [{ value }, , { setValue }] = useField<number>('peopleAboard');
 
+  function choose(people: number): void {
+    void setValue(people);
+    AccessibilityInfo.announceForAccessibility(String(people));
+  }
+
   function stepTo(people: number, icon: 'add' | 'remove', label: string): ReactNode {
     const allowed = people >= 1 && people <= LIMITS.peopleAboard;
     return (
-      <Touchable aria-label={label} disabled={!allowed} onPress={() => setValue(people)}>
+      <Touchable aria-label={label} disabled={!allowed} onPress={() => choose(people)}>
         <Icon
           name={`${icon}-circle-outline`}
           size={TOUCH_TARGET}
@@ -31,9 +37,7 @@ export function PeopleField(): ReactNode {
         <AppText variant="strong">{t('plan.people')}</AppText>
       </Stack>
       {stepTo(value - 1, 'remove', t('plan.fewerPeople'))}
-      <AppText variant="heading" aria-live="polite">
-        {value}
-      </AppText>
+      <AppText variant="heading">{value}</AppText>
       {stepTo(value + 1, 'add', t('plan.morePeople'))}
     </Inline>
   );

@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnderway } from '../../../domain/trip/localTrip';
+import { isRefused } from '../../../domain/trip/localTrip';
 import { newPlanSchema } from '../../../domain/trip/schema';
 import type { PlanChoices } from '../../../domain/trip/trip';
 import type { Watercraft } from '../../../domain/watercraft/watercraft';
@@ -32,7 +32,7 @@ export function PlanForm({ watercraft, picked, onReview }: Props): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { preferences } = useUser();
-  const refused = useLocalTrips().find(trip => isUnderway(trip) && trip.refusal);
+  const refused = useLocalTrips().find(isRefused);
   const [initialValues] = useState<PlanValues>(
     () => refused?.plan ?? startingPlan(preferences.getState().lastPlan, watercraft, clock.now()),
   );

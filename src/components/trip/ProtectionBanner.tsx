@@ -20,6 +20,7 @@ const LOOKS: Record<Protection, { tone: Tone; icon: IconName; offersOwnText?: bo
   extensionUnconfirmed: { tone: 'warning', icon: 'time', offersOwnText: true },
   endUnconfirmed: { tone: 'warning', icon: 'time', offersOwnText: true },
   endOfUnfiledPlan: { tone: 'warning', icon: 'time', offersOwnText: true },
+  extensionOfUnfiledPlan: { tone: 'warning', icon: 'warning', offersOwnText: true },
   changeTooLate: { tone: 'danger', icon: 'alert-circle', offersOwnText: true },
   alertDue: { tone: 'danger', icon: 'alert-circle' },
   alertUnsent: { tone: 'danger', icon: 'alert-circle' },

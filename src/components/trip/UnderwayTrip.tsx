@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalTrip } from '../../../domain/trip/localTrip';
+import { hasUnconfirmedEnd, type LocalTrip } from '../../../domain/trip/localTrip';
 import { useUser } from '../../context/ServicesContext';
 import { useRoutePoints } from '../../hooks/queries/useRoutePoints';
+import { useLocalTrips } from '../../hooks/useLocalTrips';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { PermissionWarning } from '../setup/TripPermissions';
 import { Card } from '../ui/Card';
@@ -18,12 +19,16 @@ import { TrackingCard, TrackingWarnings } from './TrackingCard';
 export function UnderwayTrip({ trip, footer }: { trip: LocalTrip; footer: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { catchUp } = useUser();
+  const unconfirmedEnds = useLocalTrips().filter(hasUnconfirmedEnd);
   const points = useRoutePoints(trip);
   const [returnTimeOnOpening] = useState(trip.plan.expectedReturnAt);
   const justExtended = trip.plan.expectedReturnAt > returnTimeOnOpening;
 
   return (
     <Screen footer={footer} onRefresh={catchUp}>
+      {unconfirmedEnds.map(earlier => (
+        <ProtectionBanner key={earlier.plan.id} trip={earlier} />
+      ))}
       <ProtectionBanner trip={trip} />
       <Card>
         <Countdown plan={trip.plan} />

@@ -23,7 +23,7 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   if (!query.error) {
     return (
       <ActivityIndicator
-        aria-label={t('loading')}
+        accessibilityLabel={t('loading')}
         size="large"
         color={colours.primary}
         style={styles.spinner}

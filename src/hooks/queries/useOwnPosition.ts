@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { isOnEarth, type Position } from '../../../domain/position';
-import { isFresh } from '../../../domain/trip/cadence';
+import type { Position } from '../../../domain/position';
+import { isUsableFix } from '../../../domain/trip/cadence';
 import { useServices } from '../../context/ServicesContext';
 import { QUERY_KEYS } from '../../services/queryCache';
 import { isAllowed } from '../../types/permissions';
@@ -21,7 +21,7 @@ export function useOwnPosition(): OwnPosition {
 
   async function takeFix(): Promise<Position | null> {
     const fix = await locator.currentFix();
-    return fix && isOnEarth(fix) && isFresh(fix.takenAt, clock.now()) ? fix : null;
+    return fix && isUsableFix(fix, clock.now()) ? fix : null;
   }
 
   async function offerSettings(): Promise<void> {

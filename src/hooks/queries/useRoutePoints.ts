@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { LocalTrip } from '../../../domain/trip/localTrip';
+import { inTimeOrder } from '../../../domain/trip/points';
 import type { TrackPoint } from '../../../domain/trip/trip';
 import { useUser } from '../../context/ServicesContext';
 import { QUERY_KEYS } from '../../services/queryCache';
@@ -25,6 +26,6 @@ export function useRoutePoints({
     const byId = new Map(
       [...(fromServer ?? []), ...(fromPhone ?? [])].map(point => [point.id, point]),
     );
-    return [...byId.values()].sort((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
+    return inTimeOrder([...byId.values()]);
   }, [fromServer, fromPhone]);
 }

@@ -89,7 +89,7 @@ export const setup = {
       },
       limited: {
         title: 'Tracking can stop',
-        body: 'Without location set to “Always” and “Precise”, tracking can stop in the background or be far out. Change it in Settings.',
+        body: 'Unless location is on, and set to “Always” and “Precise”, tracking can stop in the background or be far out. Change it in Settings.',
       },
     },
     notifications: {

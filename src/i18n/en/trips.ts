@@ -33,6 +33,10 @@ export const trips = {
       title: 'End not confirmed',
       body: 'This plan was never confirmed either. If it did get through, contacts are alerted at {{time}} unless you find signal first.',
     },
+    extensionOfUnfiledPlan: {
+      title: 'Not protected yet',
+      body: 'Neither this plan nor its new time is confirmed. If only the plan got through, contacts are alerted at {{time}}. Find signal, or tell them yourself.',
+    },
     changeTooLate: {
       title: 'Contacts may think you are overdue',
       body: 'The alert was due at {{time}}, and your change is not confirmed. Tell them as soon as you can.',
@@ -90,7 +94,10 @@ export const trips = {
     never: 'Not yet',
     recorded: 'Points recorded',
     unsynced: 'Unsynced points',
-    noFix: { title: 'No GPS fix', body: 'Give the phone a clear view of the sky.' },
+    noFix: {
+      title: 'No GPS fix',
+      body: 'Check that Location is switched on, and give the phone a clear view of the sky.',
+    },
     failed: {
       title: 'No tracking',
       body: 'The phone would not start tracking. Your plan is not affected.',
@@ -122,10 +129,9 @@ export const trips = {
     safe: 'I’m back safely',
     didNotGo: 'I didn’t go',
     tryNow: 'Try now',
-    keepsTrying:
-      'Due Ashore keeps trying. Head for signal, and check here before you put the phone away.',
+    keepsTrying: 'Head for signal, and keep Due Ashore open until this is confirmed.',
     doneTitle: 'Trip ended',
-    doneBody: 'That is confirmed, and the alert is called off.',
+    doneBody: 'That is confirmed, and its alert is called off.',
   },
   notices: {
     remindersChannel: 'Trip reminders',
@@ -134,7 +140,8 @@ export const trips = {
       title: 'Due Ashore is watching your trip',
       body: 'This stops once the end of your trip is confirmed.',
     },
-    unfiledReminder: 'Your plan is not confirmed. Find signal, or tell your contacts yourself.',
+    unconfirmedReminder:
+      'This return time is not confirmed. Find signal, or tell your contacts yourself.',
     filed: {
       title: 'Your plan got through',
       body: 'End your trip by {{time}}, or your contacts will be alerted.',
@@ -148,10 +155,21 @@ export const trips = {
       title: 'Your contacts are being alerted',
       body: 'If you are OK, open Due Ashore and say so.',
     },
+    textsFailing: {
+      title: 'Texts to your contacts are failing',
+      body: 'We have your plan, but no contact has been reached.',
+    },
+    endedElsewhere: {
+      title: 'Your trip was ended from another phone',
+      body: 'This phone has stopped tracking. If you are still out, open Due Ashore.',
+    },
     lowBattery: {
       title: 'Battery low',
       body: 'If this phone dies, your contacts are still alerted at {{time}}. You can end the trip from any phone.',
-      unfiledBody: 'Your plan is not confirmed. If this phone dies first, nobody may be alerted.',
+    },
+    lowBatteryUnfiled: {
+      title: 'Battery low',
+      body: 'Your plan is not confirmed. If this phone dies first, nobody may be alerted.',
     },
   },
   alertKinds: {

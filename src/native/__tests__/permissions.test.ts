@@ -1,7 +1,10 @@
+import { Linking } from 'react-native';
+import { isLocationEnabled } from 'react-native-device-info';
 import { openSettings, system } from 'react-native-permissions';
 import { createPermissions, mayLocate } from '../permissions';
 import { runOn } from './fakePhone';
 
+jest.mock('react-native-device-info', () => ({ isLocationEnabled: jest.fn() }));
 jest.mock('react-native-permissions', () => {
   const system = {};
   const byName = new Proxy({}, { get: (_target, name) => name });
@@ -29,8 +32,9 @@ const IOS_ALWAYS = granted('LOCATION_WHEN_IN_USE', 'LOCATION_ALWAYS');
 const ANDROID_IN_USE = granted('ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION');
 const ANDROID_ALWAYS = { ...ANDROID_IN_USE, ...granted('ACCESS_BACKGROUND_LOCATION') };
 
-function setUp(os, { held = {}, answers = {}, version } = {}) {
+function setUp(os, { held = {}, answers = {}, version, locationOn = true } = {}) {
   runOn(os, version);
+  isLocationEnabled.mockResolvedValue(locationOn);
   Object.assign(system, { held, answers, asked: [] });
   return createPermissions();
 }
@@ -113,4 +117,17 @@ test.each([
 
 test("a chosen few of an iPhone's contacts is limited", async () => {
   expect(await setUp('ios', { held: { CONTACTS: 'limited' } }).check('contacts')).toBe('limited');
+});
+
+describe('with Android’s own Location switch off', () => {
+  const switchedOff = () => setUp('android', { held: ANDROID_ALWAYS, locationOn: false });
+
+  test('location is limited although it is granted', async () => {
+    expect(await switchedOff().check('location')).toBe('limited');
+  });
+
+  test('Settings opens at that switch', async () => {
+    await switchedOff().openSettings('location');
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
+  });
 });

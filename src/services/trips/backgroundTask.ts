@@ -11,9 +11,10 @@ import type { TripStore } from '../../stores/tripStore';
 import type { Adapters } from '../../types/adapters';
 import { isAllowed } from '../../types/permissions';
 
+/** Keeps the tracker running for as long as the stored trips need it. */
 interface BackgroundTask {
-  /** Starts or stops the tracker to match the stored trips. */
-  refresh(): Promise<void>;
+  startIfNeeded(): Promise<void>;
+  stopIfIdle(): Promise<void>;
   /** Starts it anew, as permissions may have changed or the system may have stopped it. */
   renew(): Promise<void>;
   stop(): Promise<void>;
@@ -38,10 +39,13 @@ export function createBackgroundTask({
   trips,
 }: Dependencies): BackgroundTask {
   const inTurn = pLimit(1);
+  // Unknown at first, since the tracker outlives the app's process.
   let running: boolean | undefined;
 
-  async function start(): Promise<void> {
-    if (!isAllowed(await permissions.check('location'))) return;
+  const isNeeded = (): boolean => trips.getState().some(needsAppAwake);
+
+  async function startIfNeeded(): Promise<void> {
+    if (running || !isNeeded() || !isAllowed(await permissions.check('location'))) return;
     try {
       await tracker.start(i18n.t('notices.tracking', { returnObjects: true }));
       running = true;
@@ -55,17 +59,17 @@ export function createBackgroundTask({
     running = false;
   }
 
-  async function match(): Promise<void> {
-    const wanted = trips.getState().some(needsAppAwake);
-    if (wanted !== running) await (wanted ? start() : stop());
+  async function stopIfIdle(): Promise<void> {
+    if (running !== false && !isNeeded()) await stop();
   }
 
   return {
-    refresh: () => inTurn(match),
+    startIfNeeded: () => inTurn(startIfNeeded),
+    stopIfIdle: () => inTurn(stopIfIdle),
     renew: () =>
       inTurn(() => {
         running = undefined;
-        return match();
+        return startIfNeeded();
       }),
     stop: () => inTurn(stop),
   };

@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
-import { isOnEarth } from '../../../domain/position';
 import { toInstant } from '../../../domain/time';
-import { isFresh, isPointDue } from '../../../domain/trip/cadence';
+import { isUsableFix, isPointDue } from '../../../domain/trip/cadence';
 import { isUnderway, type LocalTrip } from '../../../domain/trip/localTrip';
 import type { ConditionStore } from '../../stores/conditionStore';
 import type { PointLog } from '../../stores/pointLog';
@@ -30,7 +29,7 @@ export function createRecorder(dependencies: Dependencies): Recorder {
   const inTurn = pLimit(1);
 
   function isUsable(fix: Fix | null): fix is Fix {
-    return fix !== null && isOnEarth(fix) && isFresh(fix.takenAt, clock.now());
+    return fix !== null && isUsableFix(fix, clock.now());
   }
 
   async function store(trip: LocalTrip, { lat, lon, accuracyM, takenAt }: Fix): Promise<void> {

@@ -1,7 +1,12 @@
 import { readInput } from '../../../domain/fields';
 import { Refusal } from '../../../domain/refusal';
 import { roundUpToMinute, toInstant } from '../../../domain/time';
-import { isUnderway, newLocalTrip, type LocalTrip } from '../../../domain/trip/localTrip';
+import {
+  isRefused,
+  isUnderway,
+  newLocalTrip,
+  type LocalTrip,
+} from '../../../domain/trip/localTrip';
 import { planChoicesSchema } from '../../../domain/trip/schema';
 import { latestReturn, returnTimeRefusal } from '../../../domain/trip/timeline';
 import type { PlanChoices, TripPlan } from '../../../domain/trip/trip';
@@ -15,7 +20,7 @@ import type { TripSync } from './tripSync';
 
 /** What the boater can do. Each resolves once it is stored, without waiting for signal or a fix. */
 export interface TripActions {
-  /** Replaces a plan that the server refused. Resolves to the new trip's id. */
+  /** Takes the place of a plan that the server refused, if there is one. Resolves to the trip's id. */
   file(choices: PlanChoices): Promise<string>;
   /** "I'm OK, still out": ends the trip and files the same plan with a new return time. */
   carryOn(trip: LocalTrip, returnAt: number): Promise<string>;
@@ -68,34 +73,51 @@ export function createTripActions(dependencies: Dependencies): TripActions {
     };
   }
 
-  /** One write closes the earlier trip and opens this one, so a crash cannot leave neither. */
-  async function open(plan: TripPlan, makeWay: (earlier: LocalTrip) => LocalTrip): Promise<string> {
-    await trips.update(all => {
-      const earlier = all.map(makeWay);
-      if (earlier.some(isUnderway)) throw new Refusal('trip_already_open');
-      return [...earlier, newLocalTrip(plan)];
+  /** Stores the plan and what it does to earlier trips in one write, so a crash cannot leave half. */
+  async function open(plan: TripPlan, change: (all: LocalTrip[]) => LocalTrip[]): Promise<string> {
+    await trips.update(before => {
+      const after = change(before);
+      if (after.filter(isUnderway).length > 1) throw new Refusal('trip_already_open');
+      return after;
     });
     syncThenAddFix(plan.id);
     return plan.id;
   }
 
-  const dropIfRefused = (trip: LocalTrip): LocalTrip =>
-    trip.refusal ? { ...trip, abandoned: true } : trip;
+  /** Keeps the refused plan's id and start, and with them the points recorded since. */
+  function fileAgain({ id, submittedAt }: TripPlan, edited: TripPlan): Promise<string> {
+    // The first is the later one only if the phone's clock was wrong then.
+    const [earlier] = [submittedAt, edited.submittedAt].sort();
+    const plan = { ...edited, id, submittedAt: earlier };
+    const changes = {
+      plan,
+      filedReturnAt: plan.expectedReturnAt,
+      refusal: undefined,
+      newestPoint: undefined,
+    };
+    return open(plan, all =>
+      all.map(trip => (trip.plan.id === id ? { ...trip, ...changes } : trip)),
+    );
+  }
 
   return {
     async file(choices) {
       const plan = planFrom(choices);
-      await open(plan, dropIfRefused);
+      const refused = trips.getState().find(isRefused);
+      const tripId = await (refused
+        ? fileAgain(refused.plan, plan)
+        : open(plan, all => [...all, newLocalTrip(plan)]));
       await inBackground(preferences.set({ lastPlan: plan }));
-      return plan.id;
+      return tripId;
     },
 
     async carryOn({ plan: old }, returnAt) {
       const plan = planFrom({ ...old, expectedReturnAt: toInstant(returnAt) });
-      const end = { tripId: old.id, endedAt: plan.submittedAt };
-      return open(plan, trip =>
-        trip.plan.id === old.id ? { ...trip, end, continuedAs: plan.id } : dropIfRefused(trip),
-      );
+      const handOver = { end: { tripId: old.id, endedAt: plan.submittedAt }, continuedAs: plan.id };
+      return open(plan, all => [
+        ...all.map(trip => (trip.plan.id === old.id ? { ...trip, ...handOver } : trip)),
+        newLocalTrip(plan),
+      ]);
     },
 
     async extend(tripId, chosen) {
@@ -116,7 +138,15 @@ export function createTripActions(dependencies: Dependencies): TripActions {
       syncThenAddFix(tripId);
     },
 
-    discard: tripId => trips.change(tripId, dropIfRefused),
+    discard: tripId =>
+      trips.update(all =>
+        all.map(trip => {
+          // The trip that this plan was to take over from stays open, as the boater is still out.
+          if (trip.continuedAs === tripId)
+            return { ...trip, end: undefined, continuedAs: undefined };
+          return trip.plan.id === tripId ? { ...trip, abandoned: true } : trip;
+        }),
+      ),
 
     async trackHere(tripId) {
       await trips.change(tripId, () => ({ tracked: true }));

@@ -84,6 +84,7 @@ export function createTripRequests({ call, clock, points, trips }: Dependencies)
 
     async extend({ plan: { id: tripId, expectedReturnAt } }) {
       const refusal = await settle(tripId, call('extendTrip', { tripId, expectedReturnAt }));
+      // The only other refusal is of a time over 7 days away, which a later try no longer is.
       if (refusal?.reason === 'trip_alerted') await ask(tripId);
     },
 
@@ -95,6 +96,7 @@ export function createTripRequests({ call, clock, points, trips }: Dependencies)
           call('uploadPoints', { tripId, points: batch, latest }),
         );
         if (refusal?.reason === 'trip_missing') return;
+        // Any other refusal is for good too, and must not hold up the batches behind it.
         await trips.change(tripId, () => ({ pointsUploaded: to }));
       }
     },

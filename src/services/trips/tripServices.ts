@@ -5,13 +5,14 @@ import type { PreferenceStore } from '../../stores/preferenceStore';
 import { openTripStore, type TripStore } from '../../stores/tripStore';
 import type { Adapters } from '../../types/adapters';
 import type { Fix } from '../../types/location';
+import type { KeyValueStorage } from '../../types/storage';
 import type { Call } from '../apiClient';
 import { inBackground } from '../inBackground';
 import { createBackgroundTask } from './backgroundTask';
 import { createRecorder } from './recorder';
 import { createReminders } from './reminders';
 import { createTripActions, type TripActions } from './tripActions';
-import { newsId, newsOf } from './tripNews';
+import { stateNewsId, newsOf } from './tripNews';
 import { createTripRequests } from './tripRequests';
 import { createTripSync, type TripSync } from './tripSync';
 
@@ -27,13 +28,13 @@ export interface TripServices {
   close(): Promise<void>;
 }
 
-type PhoneParts =
-  'clock' | 'device' | 'locator' | 'notifier' | 'permissions' | 'storage' | 'tracker';
+type PhoneParts = 'clock' | 'device' | 'locator' | 'notifier' | 'permissions' | 'tracker';
 
 interface Dependencies extends Pick<Adapters, PhoneParts> {
   call: Call;
   conditions: ConditionStore;
   preferences: PreferenceStore;
+  storage: KeyValueStorage;
 }
 
 export async function openTripServices(dependencies: Dependencies): Promise<TripServices> {
@@ -48,15 +49,17 @@ export async function openTripServices(dependencies: Dependencies): Promise<Trip
   const sync = createTripSync({ ...parts, reminders, requests: createTripRequests(parts) });
 
   async function follow(current: LocalTrip[], previous: LocalTrip[]): Promise<void> {
+    // First, because Android lets it start only while the app is still in front.
+    await inBackground(backgroundTask.startIfNeeded());
     for (const after of current) {
       const before = previous.find(trip => trip.plan.id === after.plan.id);
       const news = before && newsOf(before, after, clock.now(), device.zone);
       if (news) await inBackground(notifier.show(news));
-      if (!isUnderway(after)) await inBackground(notifier.cancel(newsId(after)));
+      if (!isUnderway(after)) await inBackground(notifier.cancel(stateNewsId(after)));
     }
     await inBackground(reminders.refresh());
     // Last, because iOS may suspend the app as soon as the tracker stops.
-    await inBackground(backgroundTask.refresh());
+    await inBackground(backgroundTask.stopIfIdle());
   }
 
   let following = Promise.resolve();
@@ -75,8 +78,9 @@ export async function openTripServices(dependencies: Dependencies): Promise<Trip
       await following;
     },
     async renew() {
-      await inBackground(reminders.renew());
       await inBackground(backgroundTask.renew());
+      await inBackground(reminders.renew());
+      await inBackground(backgroundTask.stopIfIdle());
     },
     async close() {
       stopFollowing();

@@ -5,6 +5,7 @@ import {
   hasPointsToUpload,
   hasUnconfirmedEnd,
   hasUnconfirmedExtension,
+  successorOf,
   type LocalTrip,
 } from '../../../domain/trip/localTrip';
 import { isDoneWith, isWorthAskingAbout, syncInterval } from '../../../domain/trip/syncPace';
@@ -60,9 +61,14 @@ export function createTripSync({
   let lastRunAt = 0;
 
   // Sent alone, the End behind "I'm OK, still out" would tell contacts "arrived safely".
-  function canEndAlone({ continuedAs }: LocalTrip): boolean {
-    return !trips.getState().some(next => next.plan.id === continuedAs && awaitsFiling(next));
+  function canEndAlone(trip: LocalTrip): boolean {
+    const successor = successorOf(trip, trips.getState());
+    return !successor || successor.server !== undefined;
   }
+
+  // Until the plan is filed, its extension goes with it.
+  const canExtend = (trip: LocalTrip): boolean =>
+    hasUnconfirmedExtension(trip) && trip.server !== undefined;
 
   async function sendAll(): Promise<void> {
     const answersBefore = new Set(trips.getState().map(trip => trip.server));
@@ -71,7 +77,7 @@ export function createTripSync({
 
     await sendEach(trips.getState().filter(awaitsFiling), requests.file);
     await sendEach(trips.getState().filter(hasUnconfirmedEnd).filter(canEndAlone), requests.end);
-    await sendEach(trips.getState().filter(hasUnconfirmedExtension), requests.extend);
+    await sendEach(trips.getState().filter(canExtend), requests.extend);
     await sendEach(trips.getState().filter(hasPointsToUpload).reverse(), requests.upload);
     await sendEach(trips.getState().filter(isUnheard), trip => requests.ask(trip.plan.id));
     await sendEach([...discovered], async tripId => {

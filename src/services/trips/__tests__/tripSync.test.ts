@@ -3,8 +3,11 @@ import {
   answer,
   at,
   ENDED,
+  EXTENDED,
   filed,
+  NEXT_PLAN,
   PLAN,
+  stillOut,
   unfiled,
 } from '../../../../domain/trip/__tests__/localTrips';
 import { memoryStorage } from '../../../../test/fakes/memoryStorage';
@@ -13,8 +16,6 @@ import { openTripStore } from '../../../stores/tripStore';
 import { NoAnswer } from '../../apiClient';
 import { createTripRequests } from '../tripRequests';
 import { createTripSync } from '../tripSync';
-
-const NEXT_PLAN = { ...PLAN, id: '33333333-3333-4333-8333-333333333333' };
 
 /** Runs one sync over `stored`, against a server on which the functions in `failing` throw. */
 async function syncOnce(stored, failing = {}) {
@@ -28,7 +29,11 @@ async function syncOnce(stored, failing = {}) {
   async function call(name, data) {
     sent.push({ name, ...data });
     if (failing[name]) throw failing[name];
-    return answer({ id: data.id ?? data.tripId, status: data.endedAt ? 'ended' : 'active' });
+    return answer({
+      ...data,
+      id: data.id ?? data.tripId,
+      status: data.endedAt ? 'ended' : 'active',
+    });
   }
   const parts = {
     call,
@@ -79,8 +84,17 @@ test('a server fault on a new plan does not hold up an earlier End', async () =>
 });
 
 test('the End behind “I’m OK, still out” does not go without its new plan', async () => {
-  const stillOut = [filed({ ...ENDED, continuedAs: NEXT_PLAN.id }), unfiled({ plan: NEXT_PLAN })];
-  const { names } = await syncOnce(stillOut, { fileTrip: new Error('500') });
+  const { names } = await syncOnce(stillOut(), { fileTrip: new Error('500') });
+  expect(names).toEqual(['fileTrip']);
+});
+
+test('a refused “I’m OK, still out” does not end the trip that it was to replace', async () => {
+  const { names } = await syncOnce(stillOut(), { fileTrip: new Refusal('plans_per_day') });
+  expect(names).toEqual(['fileTrip']);
+});
+
+test('an extension is not sent ahead of its plan', async () => {
+  const { names } = await syncOnce([unfiled(EXTENDED)], { fileTrip: new Error('500') });
   expect(names).toEqual(['fileTrip']);
 });
 
