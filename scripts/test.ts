@@ -4,6 +4,9 @@ import { freePort } from '../dev/stack/ports';
 import { runScript, startChild } from '../dev/stack/processes';
 import { startStack } from '../dev/stack/stack';
 
+// Trip View offers its map only when there is a token. The browser tests answer the map's requests.
+const MAPBOX_TOKEN = 'pk.test';
+
 runScript(async onStop => {
   const ports = {
     page: await freePort(),
@@ -13,7 +16,7 @@ runScript(async onStop => {
     firestore: await freePort(),
     smtp: await freePort(),
   };
-  const { addresses, emulators, page } = await startStack(ports, onStop);
+  const { addresses, emulators, page } = await startStack(ports, onStop, MAPBOX_TOKEN);
   await page.listen();
 
   const jest = startChild('jest', process.argv.slice(2), {
