@@ -8,7 +8,7 @@ export interface TripRecord extends Omit<Trip, 'viewUrl' | 'texts' | 'lastPointA
   outbox: Outbox;
 }
 
-export interface Step {
+interface Step {
   status: 'reminded' | 'reminded2' | 'overdue_alerted';
   at: number;
 }

@@ -25,7 +25,7 @@ import { createTripViewHandler } from './tripView/handler';
 
 type Callable<Answer> = CallableFunction<unknown, Promise<Answer>>;
 
-export type Functions = { [Name in FunctionName]: Callable<Returns<Name>> } & {
+type Functions = { [Name in FunctionName]: Callable<Returns<Name>> } & {
   sweep: ScheduleFunction;
   getTripView: HttpsFunction;
   health: HttpsFunction;

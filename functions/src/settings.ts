@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { NUMBER_PLACEHOLDER, type GatewaySettings } from './senders/smsGateway';
 import type { SmtpSettings } from './senders/smtp';
 
-export interface Settings {
+interface Settings {
   siteUrl: string;
   mapboxToken?: string;
   smtp: SmtpSettings;

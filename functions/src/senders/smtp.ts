@@ -11,7 +11,7 @@ export interface SmtpSettings {
   connections: number;
 }
 
-export interface SmtpSender extends MailSender {
+interface SmtpSender extends MailSender {
   close(): void;
 }
 

@@ -45,7 +45,7 @@ export interface ClosedTrip {
   ending?: Ending;
 }
 
-export interface SignInRecord {
+interface SignInRecord {
   code?: { salt: string; hash: string; expiresAt: number; attempts: number };
   requestTimes: number[];
   /** For Firestore's TTL policy. */

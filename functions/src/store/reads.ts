@@ -13,7 +13,7 @@ import { isOpen } from '../../../domain/trip/trip';
 import { ownerOf, tripsOf, type TripRef, type UserRecord, type UserRef } from './documents';
 
 /** A transaction, or the database itself where nothing will be written. */
-export type Reader = Transaction | Firestore;
+type Reader = Transaction | Firestore;
 
 export interface OwnedTrip {
   user: UserRecord;

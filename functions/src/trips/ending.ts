@@ -13,7 +13,7 @@ import { readAll, readUser } from '../store/reads';
 import { presentTrip } from './present';
 
 /** All that the server knows under a trip's id. It may be nothing. */
-export interface KnownTrip {
+interface KnownTrip {
   trip?: TripRecord;
   closed?: ClosedTrip;
 }
