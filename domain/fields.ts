@@ -8,6 +8,7 @@ type OptionalText = yup.StringSchema<string | undefined>;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)$/;
 const DOTTED_DOMAIN = /@.+\.[a-z0-9-]{2,}$/;
+const NO_STRAY_DOTS = /^[^.@]+(\.[^.@]+)*@/;
 const EMAIL_LENGTH = 254;
 const EMAIL_FORM = 'Enter an e-mail address like name@example.com.';
 
@@ -47,7 +48,8 @@ export function paragraphsField(label: string, maxLength: number): OptionalText 
 export function emailField(): OptionalText {
   return lineField('The e-mail address', EMAIL_LENGTH, typed => cleanLine(typed).toLowerCase())
     .email(EMAIL_FORM)
-    .matches(DOTTED_DOMAIN, EMAIL_FORM);
+    .matches(DOTTED_DOMAIN, EMAIL_FORM)
+    .matches(NO_STRAY_DOTS, EMAIL_FORM);
 }
 
 export function idField(name: string): yup.StringSchema<string> {

@@ -18,6 +18,8 @@ export const PHONE_PROBLEMS = {
 } as const;
 
 const TEXTABLE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+// Dropped in 2019, but still in address books and chat apps.
+const OLD_MEXICAN_MOBILE = /^\+521/;
 const LONGEST_SHORT_CODE = 6;
 const LONGEST_INCOMPLETE_NUMBER = 9;
 
@@ -27,7 +29,10 @@ function parseTyped(typed: string, region: string | undefined): PhoneNumber | un
   // Travellers write 00 for + even in countries that dial out with something else.
   return asDialled?.isValid()
     ? asDialled
-    : parsePhoneNumberFromString(typed.replace(/^\(?00/, '+'), country);
+    : parsePhoneNumberFromString(
+        typed.replace(/^\(?00/, '+').replace(OLD_MEXICAN_MOBILE, '+52'),
+        country,
+      );
 }
 
 function problemWith(typed: string, region: string | undefined): string | undefined {
@@ -43,7 +48,7 @@ function problemWith(typed: string, region: string | undefined): string | undefi
 }
 
 /** The E.164 form of a mobile number as typed, or undefined if it cannot be texted. */
-function mobileNumber(typed: string, region: string | undefined): string | undefined {
+export function mobileNumber(typed: string, region: string | undefined): string | undefined {
   const compact = withoutSpaces(typed);
   return problemWith(compact, region) ? undefined : parseTyped(compact, region)?.number;
 }

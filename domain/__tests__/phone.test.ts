@@ -68,3 +68,7 @@ test.each([
 test('a satellite phone, which has no country, always keeps its prefix', () => {
   expect(formatPhone('+881612345678', undefined)).toMatch(/^\+881 /);
 });
+
+test('a Mexican mobile with the old 1 is read without it', () => {
+  expect(read('+52 1 55 1234 5678', 'US')).toBe('+525512345678');
+});

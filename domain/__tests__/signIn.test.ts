@@ -15,6 +15,8 @@ test.each([
   'sam',
   'sam@example',
   'sam@example,com',
+  'sam..r@example.com',
+  'sam.@example.com',
   'sam@example.com, jo@example.com',
   'sam@example.com\nBcc: jo@example.com',
 ])('%j is refused as an address', typed => {

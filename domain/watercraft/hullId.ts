@@ -9,16 +9,20 @@ const MODEL_YEAR = 'M\\d\\d[A-L]';
 const US_FORM = new RegExp(`^${MAKER_AND_SERIAL}(${SINCE_1984}|${STRAIGHT_YEAR}|${MODEL_YEAR})$`);
 const ISO_FORM = new RegExp(`^[A-Z]{2}-${MAKER_AND_SERIAL}${SINCE_1984}$`);
 
-// "HIN" can also be a maker's code, so without a colon it is a label only before a whole ID.
-const LABEL = /^HIN([:#]+|(?=.{12,}$))/;
-const COUNTRY_PREFIX = /^([A-Z]{2})(?=[A-Z0-9]{12}$)/;
+const withCountry = (compact: string): string => `${compact.slice(0, 2)}-${compact.slice(2)}`;
+
+function asKnownForm(compact: string): string | undefined {
+  return [compact, withCountry(compact)].find(isKnownHullIdForm);
+}
 
 /** Tidies the layout and never corrects a character: old and home-built boats have odd IDs. */
 export function cleanHullId(typed: string): string {
-  return withoutSpacesOrDashes(typed)
+  const compact = withoutSpacesOrDashes(typed)
     .toUpperCase()
-    .replace(LABEL, '')
-    .replace(COUNTRY_PREFIX, '$1-');
+    .replace(/^HIN[:#]+/, '');
+  if (compact.length === 14 && /^\s*[a-z]{2}-/i.test(typed)) return withCountry(compact);
+  // "HIN" can also start a maker's code, so without a colon it is a label only before a whole ID.
+  return asKnownForm(compact) ?? asKnownForm(compact.replace(/^HIN/, '')) ?? compact;
 }
 
 export function isKnownHullIdForm(hullId: string): boolean {

@@ -18,6 +18,7 @@ import { TextBubble } from '../components/ui/TextBubble';
 import { useServices, useUser } from '../context/ServicesContext';
 import { useAccount } from '../hooks/queries/useAccount';
 import { useTripFacts } from '../hooks/useLocalTrips';
+import { useHomeRegion } from '../hooks/usePreferences';
 import type { ScreenProps } from '../types/routes';
 
 export function PlanSummaryScreen({ navigation, route }: ScreenProps<'PlanSummary'>): ReactNode {
@@ -26,6 +27,7 @@ export function PlanSummaryScreen({ navigation, route }: ScreenProps<'PlanSummar
   const { clock, device, haptics, siteUrl } = useServices();
   const { account, trips } = useUser();
   const readers = withTextsOn(useAccount().data?.contacts ?? []);
+  const region = useHomeRegion();
   const facts = useTripFacts(choices);
   const alertTime = formatTimeFrom(
     clock.now(),
@@ -74,7 +76,7 @@ export function PlanSummaryScreen({ navigation, route }: ScreenProps<'PlanSummar
               key={id}
               icon="person-circle-outline"
               title={name}
-              detail={formatPhone(phone, device.region())}
+              detail={formatPhone(phone, region)}
             />
           ))}
         </RowCard>

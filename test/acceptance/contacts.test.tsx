@@ -34,6 +34,17 @@ test('a number pasted with invisible marks is shown in its national form', async
   expect(await shown('(206) 555-0188')).toBeOnTheScreen();
 });
 
+test('a number is read in the country of the boater’s own, whatever the phone’s region', async () => {
+  const account = await signedIn({ contacts: 0 });
+  account.phone.standIns.device.region = () => 'GB';
+  await openContacts(account);
+
+  await tap('Add contact');
+  await fillIn({ 'Their mobile number': '778 555 0142' });
+
+  expect(await shown(/^Read as \+1 778 555 0142/)).toBeOnTheScreen();
+});
+
 test('a second contact with the same number is refused, naming the first', async () => {
   await openContacts(await signedIn({ contacts: 1 }));
   await addContact('Noor', '206-555-0170');

@@ -7,6 +7,9 @@ test.each([
   ['HIN: ABC–12345–K485', 'ABC12345K485'],
   ['HIN ABC12345K485', 'ABC12345K485'],
   ['HIN12345K485', 'HIN12345K485'],
+  ['HINCKLEY 1968 042', 'HINCKLEY1968042'],
+  ['PYR-2019-0012345', 'PYR20190012345'],
+  ['gb-abc0004oa399', 'GB-ABC0004OA399'],
   ['ABCI234OK485', 'ABCI234OK485'],
 ])('%s is kept as %s', (typed, kept) => {
   expect(cleanHullId(typed)).toBe(kept);

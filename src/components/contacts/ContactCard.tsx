@@ -5,6 +5,7 @@ import type { ListedContact } from '../../../domain/contact';
 import { formatPhone } from '../../../domain/phone';
 import { useServices, useUser } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useHomeRegion } from '../../hooks/usePreferences';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -22,7 +23,8 @@ export function ContactCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { colours } = useTheme();
-  const { device, dialogs } = useServices();
+  const { dialogs } = useServices();
+  const region = useHomeRegion();
   const { account } = useUser();
   const { name, lastText, textsEnabled } = contact;
   const toggle = useAction(() => account.saveContact({ ...contact, textsEnabled: !textsEnabled }));
@@ -38,7 +40,7 @@ export function ContactCard({
       <Row
         icon="person-circle-outline"
         title={name}
-        detail={formatPhone(contact.phone, device.region())}
+        detail={formatPhone(contact.phone, region)}
         onPress={onEdit}
       >
         {lastText && <TextStatus state={lastText} label={t(`contacts.lastText.${lastText}`)} />}

@@ -6,8 +6,10 @@ import { formatPhone } from '../../../domain/phone';
 import { useServices, useUser } from '../../context/ServicesContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useForm } from '../../hooks/useForm';
+import { useHomeRegion } from '../../hooks/usePreferences';
 import type { ImportedContact } from '../../types/routes';
 import { ConnectionBanner } from '../ConnectionBanner';
+import { PhoneField } from '../form/PhoneField';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
 import { AppText } from '../ui/AppText';
@@ -26,7 +28,7 @@ export function ContactForm({ contact, imported, onDone }: Props): ReactNode {
   const { device } = useServices();
   const { account } = useUser();
   const confirm = useConfirm();
-  const region = device.region();
+  const region = useHomeRegion();
   const [initialValues] = useState(() =>
     contact
       ? { ...contact, phone: formatPhone(contact.phone, region), region }
@@ -47,9 +49,7 @@ export function ContactForm({ contact, imported, onDone }: Props): ReactNode {
         <ConnectionBanner />
         <Card>
           <TextField name="name" kind="name" autoComplete="off" label={t('contacts.name')} />
-          <TextField
-            name="phone"
-            kind="phone"
+          <PhoneField
             autoComplete="off"
             label={t('contacts.phone')}
             hint={t('contacts.phoneHint')}

@@ -3,11 +3,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/phone';
 import { profileSchema, type Profile } from '../../../domain/profile';
-import { useServices, useUser } from '../../context/ServicesContext';
+import { useUser } from '../../context/ServicesContext';
 import { useForm } from '../../hooks/useForm';
-import { useUnits } from '../../hooks/usePreferences';
+import { useHomeRegion, useUnits } from '../../hooks/usePreferences';
 import { inBackground } from '../../services/inBackground';
 import { ConnectionBanner } from '../ConnectionBanner';
+import { PhoneField } from '../form/PhoneField';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
 import { Card } from '../ui/Card';
@@ -21,7 +22,7 @@ export function ProfileForm({
   onDone: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const region = useServices().device.region();
+  const region = useHomeRegion();
   const { account, email, preferences } = useUser();
   const units = useUnits();
   const isDraft = profile === null;
@@ -62,13 +63,7 @@ export function ProfileForm({
             autoComplete="name"
             label={t('profile.fullName')}
           />
-          <TextField
-            name="phone"
-            kind="phone"
-            autoComplete="tel"
-            label={t('profile.phone')}
-            hint={t('profile.phoneHint')}
-          />
+          <PhoneField autoComplete="tel" label={t('profile.phone')} hint={t('profile.phoneHint')} />
           <TextField name="email" kind="email" autoComplete="email" label={t('profile.email')} />
           <TextField
             name="address"

@@ -5,6 +5,7 @@ import { formatDayAndTime } from '../../../domain/time';
 import type { AlertLog } from '../../../domain/trip/trip';
 import { useServices } from '../../context/ServicesContext';
 import { useAccount } from '../../hooks/queries/useAccount';
+import { useHomeRegion } from '../../hooks/usePreferences';
 import { TextStatus } from '../contacts/TextStatus';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
@@ -20,8 +21,9 @@ function AlertRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
+  const region = useHomeRegion();
   const contact = useAccount().data?.contacts.find(({ phone }) => phone === recipient);
-  const address = recipient.includes('@') ? recipient : formatPhone(recipient, device.region());
+  const address = recipient.includes('@') ? recipient : formatPhone(recipient, region);
   const to = contact ? `${contact.name}, ${address}` : address;
   return (
     <Row

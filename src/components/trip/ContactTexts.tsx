@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/phone';
 import { isUnderway, type LocalTrip } from '../../../domain/trip/localTrip';
 import { isFailing } from '../../../domain/trip/protection';
-import { useServices } from '../../context/ServicesContext';
 import { useOwnText } from '../../hooks/useOwnText';
+import { useHomeRegion } from '../../hooks/usePreferences';
 import type { Navigation } from '../../types/routes';
 import { TextStatus } from '../contacts/TextStatus';
 import { AppText } from '../ui/AppText';
@@ -17,7 +17,7 @@ import { Section } from '../ui/Section';
 export function ContactTexts({ trip }: { trip: LocalTrip }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const region = useServices().device.region();
+  const region = useHomeRegion();
   const compose = useOwnText(trip);
   if (!trip.server?.texts.length) return null;
 

@@ -18,6 +18,7 @@ export const common = {
   form: {
     faults_one: 'Check the answer marked in red.',
     faults_other: 'Check the {{count}} answers marked in red.',
+    readAs: 'Read as {{number}}. For another country, start with + and its code.',
     leaveTitle: 'Discard your changes?',
     leaveBody: 'What you entered here has not been saved.',
   },
