@@ -24,9 +24,9 @@ try {
     stdio: 'pipe',
   });
 
-  const { stderr } = spawnSync(process.execPath, ['--eval', 'require("./").sweep.run()'], {
+  const { stderr } = spawnSync(process.execPath, ['--eval', 'require("./")'], {
     cwd,
-    env: {},
+    env: { K_SERVICE: 'sweep' },
     encoding: 'utf8',
   });
   match(stderr, /Due Ashore cannot start: .*SMTP_HOST is missing/);

@@ -6,6 +6,7 @@ export const SMS_DOMAIN = 'sms.dueashore.test';
 
 export const LOCAL_GATEWAY: GatewaySettings = {
   addressTemplate: `+{number}@${SMS_DOMAIN}`,
+  from: 'texts@dueashore.test',
   subject: '',
 };
 

@@ -9,10 +9,20 @@ import { createSmtpSender } from './senders/smtp';
 import { readSettings } from './settings';
 
 // Declared so that a deploy stops when one is missing. They reach us as environment variables.
-for (const name of ['SITE_URL', 'SMTP_HOST', 'SMTP_USER', 'MAIL_FROM', 'SMS_ADDRESS_TEMPLATE']) {
+for (const name of [
+  'SITE_URL',
+  'SMTP_HOST',
+  'SMTP_USER',
+  'MAIL_FROM',
+  'SMS_FROM',
+  'SMS_ADDRESS_TEMPLATE',
+]) {
   defineString(name);
 }
 setGlobalOptions({ secrets: [defineSecret('SMTP_PASSWORD')] });
+
+// Cloud Run sets this. A new revision that cannot start leaves the working one in place.
+if (process.env.K_SERVICE) readSettings(process.env);
 
 export = createFunctions(() => {
   const { siteUrl, mapboxToken, smtp, gateway } = readSettings(process.env);

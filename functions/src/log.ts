@@ -1,3 +1,5 @@
+import { Refusal } from '../../domain/refusal';
+
 export type LogFields = Record<string, string | number | boolean | undefined>;
 
 /** Fields hold ids and counts: never a code, token, address, phone number or position. */
@@ -15,5 +17,10 @@ export function errorFacts(error: unknown): ErrorFacts {
   const frames = String(stack)
     .replace(message, '')
     .match(/^ +at .*/gm);
-  return { errorName: name, code, smtpStatus: responseCode, at: frames?.join('\n') };
+  return {
+    errorName: name,
+    code: error instanceof Refusal ? error.reason : code,
+    smtpStatus: responseCode,
+    at: frames?.join('\n'),
+  };
 }

@@ -26,13 +26,21 @@ const schema = yup.object({
   SMTP_PASSWORD: text,
   SMTP_CONNECTIONS: count.default(50),
   MAIL_FROM: text,
+  SMS_FROM: text.test(
+    'own',
+    '${path} must be a bare address that differs from MAIL_FROM',
+    (from, { parent }) => !from || (!from.includes('<') && !parent.MAIL_FROM?.includes(from)),
+  ),
   SMS_ADDRESS_TEMPLATE: text.test(
     'template',
     `\${path} must be like ${NUMBER_PLACEHOLDER}@sms.example.com`,
     template => !template || (template.includes(NUMBER_PLACEHOLDER) && template.includes('@')),
   ),
   SMS_SUBJECT: yup.string().default(''),
-  SMS_END_MARKER: yup.string(),
+  // Anything else could be part of a link, a time or a position.
+  SMS_END_MARKER: yup
+    .string()
+    .matches(/[#*~|@!%]/, '${path} must be made with one of # * ~ | @ ! %'),
 });
 
 function validated(environment: NodeJS.ProcessEnv): yup.InferType<typeof schema> {
@@ -60,6 +68,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     },
     gateway: {
       addressTemplate: values.SMS_ADDRESS_TEMPLATE,
+      from: values.SMS_FROM,
       subject: values.SMS_SUBJECT,
       endMarker: values.SMS_END_MARKER,
     },

@@ -6,6 +6,7 @@ const REQUIRED = {
   SMTP_USER: 'alerts',
   SMTP_PASSWORD: 'secret',
   MAIL_FROM: 'alerts@example.com',
+  SMS_FROM: 'texts@example.com',
   SMS_ADDRESS_TEMPLATE: '+{number}@sms.example.com',
 };
 
@@ -19,7 +20,11 @@ it('fills in what is optional', () => {
       from: 'alerts@example.com',
       connections: 50,
     },
-    gateway: { addressTemplate: '+{number}@sms.example.com', subject: '' },
+    gateway: {
+      addressTemplate: '+{number}@sms.example.com',
+      from: 'texts@example.com',
+      subject: '',
+    },
   });
 });
 
@@ -32,6 +37,8 @@ it.each([
   ['SMTP_PORT', 'smtp'],
   ['SMTP_CONNECTIONS', '0'],
   ['SMS_ADDRESS_TEMPLATE', 'texts@sms.example.com'],
+  ['SMS_FROM', 'alerts@example.com'],
+  ['SMS_END_MARKER', 'END'],
   ['MAPBOX_TOKEN', 'sk.secret'],
 ])('refuses %s=%s', (name, value) => {
   expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(`${name} must be`);

@@ -48,7 +48,12 @@ async function connect({ server: options = PLAIN, smtp = {}, gateway = {} } = {}
       connections: 1,
       ...smtp,
     },
-    { addressTemplate: '{number}@sms.example.com', subject: '', ...gateway },
+    {
+      addressTemplate: '{number}@sms.example.com',
+      from: 'texts@example.com',
+      subject: '',
+      ...gateway,
+    },
   );
   closeAll = () => {
     sms.close();
@@ -80,6 +85,20 @@ it('adds the subject and the end marker that a gateway asks for', async () => {
   await sms.send(PHONE, 'Hello');
 
   expect(mails).toMatchObject([{ subject: 'key-123', text: 'Hello\n##\n' }]);
+});
+
+it('lets no name cut a text short with the end marker', async () => {
+  const { sms, mails } = await connect({ gateway: { endMarker: '##' } });
+  await sms.send(PHONE, '"Reel##1"\n2 aboard');
+
+  expect(mails).toMatchObject([{ text: '"Reel 1"\n2 aboard\n##\n' }]);
+});
+
+it('sends from an address that no other mail uses', async () => {
+  const { sms, mails } = await connect();
+  await sms.send(PHONE, 'Hello');
+
+  expect(mails).toMatchObject([{ from: { text: 'texts@example.com' } }]);
 });
 
 it.each([451, 550])('reports the refusal %i', async responseCode => {
