@@ -7,13 +7,15 @@ import type { Watercraft, WatercraftInput } from './watercraft/watercraft';
 
 type Nothing = Record<string, never>;
 
-export interface TripFiling extends TripPlan {
+interface TripFiling extends TripPlan {
   /** Set when the trip was already over before it could sync. */
   endedAt?: Instant;
   cancelled?: boolean;
   latest?: TrackPoint;
   /** Earlier trips to end in the same transaction. */
   ends?: TripEnd[];
+  /** The one of those whose outing this plan carries on. */
+  continues?: string;
 }
 
 /** Every callable function. Both the server and the app's client are typed from this. */

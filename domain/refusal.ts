@@ -31,6 +31,7 @@ export const REFUSAL_MESSAGES = {
   return_too_late: `Choose a return time within ${LIMITS.longestTripDays} days.`,
   return_not_later: 'Choose a time after your current return time.',
   clock_wrong: `This phone's clock is more than ${LIMITS.clockDriftMinutes} minutes out. Set its date and time to automatic, then try again.`,
+  zone_unknown: 'timeZone must be an IANA name, such as Europe/London.',
   trip_already_open: 'You already have an open trip. End it before filing another plan.',
   trip_missing: 'That trip no longer exists.',
   trip_alerted: 'Your contacts have been alerted already. End this trip, or file a new plan.',
@@ -49,4 +50,8 @@ export class Refusal extends Error {
     this.name = 'Refusal';
     this.reason = reason;
   }
+}
+
+export function isRefusal(error: unknown, ...reasons: RefusalReason[]): boolean {
+  return error instanceof Refusal && reasons.includes(error.reason);
 }

@@ -11,7 +11,7 @@ import { isOpen, type TripEnd } from './trip';
 
 export const CLOCK_DRIFT = LIMITS.clockDriftMinutes * MINUTE;
 
-export type Ending = Omit<TripEnd, 'tripId'>;
+export type Ending = Pick<TripEnd, 'endedAt' | 'cancelled'>;
 
 export function freshTimeline(
   expectedReturnAt: Instant,

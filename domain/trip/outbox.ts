@@ -136,3 +136,10 @@ export function settle(outbox: Outbox, attempts: Attempt[]): Outbox {
       : message;
   });
 }
+
+/** One of these attempts was an overdue text's last. */
+export function gaveUpOnAlert(outbox: Outbox, attempts: Attempt[]): boolean {
+  return attempts.some(
+    attempt => attempt.kind === 'overdue_sms' && findMessage(outbox, attempt)?.state === 'failed',
+  );
+}

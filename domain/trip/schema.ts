@@ -59,4 +59,5 @@ export const tripEndSchema: yup.ObjectSchema<TripEnd> = yup.object({
   tripId: idField('tripId'),
   endedAt: instantField('endedAt').required('endedAt is missing.'),
   cancelled: flagField('cancelled'),
+  expectedReturnAt: instantField('expectedReturnAt'),
 });

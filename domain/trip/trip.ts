@@ -39,6 +39,8 @@ export interface TripEnd {
   endedAt: Instant;
   /** "I didn't go". */
   cancelled?: boolean;
+  /** An extension that had not been sent yet, so that the record does not show the boater as late. */
+  expectedReturnAt?: Instant;
 }
 
 /** How the newest text of a trip to one contact is going. */
@@ -59,6 +61,10 @@ export interface Trip extends TripPlan {
   /** When contacts will be alerted: T+30, or later for a plan that arrived late. */
   alertAt: Instant;
   alertedAt?: Instant;
+  /** After "I'm OK, still out": on the earlier trip, the new one's id. */
+  continuedAs?: string;
+  /** After "I'm OK, still out": on the new trip, when the outing's first plan was submitted. */
+  firstFiledAt?: Instant;
   lastPoint?: TrackPoint;
   lastPointAt?: Instant;
   shareToken: string;

@@ -25,6 +25,7 @@ const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   photo_unreadable: 'invalid-argument',
   return_too_soon: 'invalid-argument',
   return_too_late: 'invalid-argument',
+  zone_unknown: 'invalid-argument',
   signed_out: 'unauthenticated',
   account_deleted: 'unauthenticated',
   code_not_sent: 'unavailable',

@@ -1,7 +1,7 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readInput } from '../../domain/fields';
-import { Refusal } from '../../domain/refusal';
+import { isRefusal } from '../../domain/refusal';
 import { codeAnswerSchema, codeRequestSchema } from '../../domain/signIn';
 import { openSavedStore, type SavedStore } from '../stores/savedStore';
 import { eraseAllUsers } from '../stores/userStorage';
@@ -98,8 +98,7 @@ export function createSession(adapters: Adapters): Session {
       try {
         await store.getState().user?.call('deleteAccount', {});
       } catch (error) {
-        const alreadyDeleted = error instanceof Refusal && error.reason === 'account_deleted';
-        if (!alreadyDeleted) throw error;
+        if (!isRefusal(error, 'account_deleted')) throw error;
       }
       await signOut();
     },

@@ -1,10 +1,10 @@
-import { Refusal } from '../../domain/refusal';
+import { isRefusal, Refusal } from '../../domain/refusal';
 import type { ConditionStore } from '../stores/conditionStore';
 import type { Adapters } from '../types/adapters';
 import { createApiClient, NoAnswer, type Call } from './apiClient';
 
 export function isSignInLost(error: unknown): boolean {
-  return error instanceof Refusal && ['signed_out', 'account_deleted'].includes(error.reason);
+  return isRefusal(error, 'signed_out', 'account_deleted');
 }
 
 /** Calls as `uid`, and notes what each call shows about the connection and the sign-in. */

@@ -138,6 +138,16 @@ test('a phone whose clock is 6 minutes out must fix it before filing', async () 
   expect(phone.user.trips.store.getState()).toEqual([]);
 });
 
+test('a phone in a time zone that the server does not know is still protected', async () => {
+  const { phone } = await signedIn();
+  phone.standIns.device.timeZone = () => 'GMT+02:00';
+  await startPlan(phone);
+
+  await tap('Review plan', 'Submit plan');
+
+  expect(await shown('Protected')).toBeOnTheScreen();
+});
+
 describe('when the gateway refuses the plan text', () => {
   async function fileIntoRefusingGateway() {
     const { boater, phone } = await signedIn({ contacts: 1 });

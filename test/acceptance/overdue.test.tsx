@@ -158,6 +158,17 @@ describe('after the alert', () => {
     expect(await boater.texts('arrived safely')).toHaveLength(2);
   });
 
+  test('“I’m OK, still out” takes the route so far with it', async () => {
+    const { boater, phone, plan } = await alerted();
+    const { points } = await boater.trip(plan.id);
+
+    await tap('I’m OK, still out', /^\+1 h/);
+    await settle(phone);
+
+    const { openTrip } = await boater.account();
+    expect((await boater.trip(openTrip.id)).points).toEqual(expect.arrayContaining(points));
+  });
+
   test('“I’m OK, still out” protects the boater again and never says that they arrived', async () => {
     const { boater } = await alerted();
 

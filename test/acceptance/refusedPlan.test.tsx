@@ -50,7 +50,8 @@ describe('a plan that the server refuses', () => {
 test('discarding a refused “I’m OK, still out” leaves the alerted trip open, and nobody hears “arrived safely”', async () => {
   const { boater, phone, plan } = await onTheWater();
   await passReturnTimeBy(plan, 30);
-  phone.standIns.device.timeZone = () => 'Nowhere/Known';
+  // The server refuses a plan with no time zone.
+  phone.standIns.device.timeZone = () => '';
   showApp(phone);
 
   await tap('Open trip', 'I’m OK, still out', /^\+1 h/, 'Discard plan', 'Dialog: Discard');

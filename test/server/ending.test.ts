@@ -36,6 +36,12 @@ describe('ending a trip', () => {
     expect(server.storyOf(SAM)).toEqual(['plan']);
   });
 
+  it('records an extension that had not been sent yet', async () => {
+    const ended = await boater.end(trip, { expectedReturnAt: minute(120) });
+
+    expect(ended).toMatchObject({ status: 'ended', expectedReturnAt: minute(120) });
+  });
+
   it('a second time changes nothing', async () => {
     await server.sweepAfter(90);
     const ended = await boater.end(trip);

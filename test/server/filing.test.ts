@@ -53,7 +53,7 @@ describe('a new plan', () => {
     ['return_too_late', { expectedReturnAt: minute(7 * 24 * 60 + 1) }],
     ['clock_wrong', { submittedAt: minute(6) }],
     ['watercraft_missing', { watercraftId: randomUUID() }],
-    ['invalid_input', { timeZone: 'Mars/Olympus' }],
+    ['zone_unknown', { timeZone: 'Mars/Olympus' }],
     ['invalid_input', { peopleAboard: 100 }],
   ])('is refused as %s', async (reason, changes) => {
     await expect(boater.file(changes)).rejects.toMatchObject(refusal(reason));

@@ -50,6 +50,16 @@ describe('/health', () => {
 });
 
 describe('the logs', () => {
+  it('have an error when an overdue text is given up after a day', async () => {
+    await (await createBoater(server)).file();
+    server.sms.fail();
+    for (const minutes of [90, 1, 5, 15, 24 * 60]) await server.sweepAfter(minutes);
+
+    expect(server.logs.filter(({ level }) => level === 'error')).toMatchObject([
+      { event: 'alert_abandoned' },
+    ]);
+  });
+
   it('hold no code, token, address, number or position, though errors quote them', async () => {
     const boater = await createBoater(server);
     await boater.call('saveContact', { ...boater.contacts[0], email: 'sam@example.com' });

@@ -88,6 +88,8 @@ describe('a trip on the running stack', () => {
 });
 
 it('serves /health through Hosting', async () => {
+  // Lets any alert that an earlier test's fault held up go out.
+  await advanceClock(16);
   const response = await fetch(`${siteUrl}/health`);
 
   expect([response.status, await response.json()]).toEqual([200, { ok: true, problems: [] }]);

@@ -3,7 +3,14 @@
 
 import { MINUTE } from '../../../domain/time';
 import { advance } from '../../../domain/trip/advance';
-import { lease, postpone, sendable, settle, type Attempt } from '../../../domain/trip/outbox';
+import {
+  gaveUpOnAlert,
+  lease,
+  postpone,
+  sendable,
+  settle,
+  type Attempt,
+} from '../../../domain/trip/outbox';
 import { isDue, type TripRecord } from '../../../domain/trip/record';
 import { isOpen, type AlertKind } from '../../../domain/trip/trip';
 import type { Session } from '../callable';
@@ -40,8 +47,8 @@ function leaseDue(
       user.currentTripId === trip.id
         ? undefined
         : await readCurrentTrip(transaction, ownerOf(ref), user);
-    if (later && isOpen(later) && Date.parse(later.alertAt) <= now) {
-      // An old trip's all-clear would now call off the search for the new one.
+    if (later && isOpen(later) && Date.parse(later.expectedReturnAt) <= now) {
+      // The boater is late again, so an old trip's all-clear could call off a search that they need.
       transaction.set(ref, { ...trip, outbox: postpone(trip.outbox, now + LOOK_AGAIN_AFTER) });
       return [];
     }
@@ -92,7 +99,10 @@ export async function deliver(
     const messages = await leaseDue(dependencies, ref, round);
     if (messages.length === 0) return undefined;
     const attempts = await Promise.all(messages.map(message => send(dependencies, ref, message)));
-    return await record(dependencies, ref, attempts);
+    const trip = await record(dependencies, ref, attempts);
+    if (gaveUpOnAlert(trip.outbox, attempts))
+      dependencies.log.error('alert_abandoned', { trip: ref.path });
+    return trip;
   } catch (error) {
     dependencies.log.error('trip_failed', { trip: ref.path, ...errorFacts(error) });
     return undefined;

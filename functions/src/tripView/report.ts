@@ -96,7 +96,7 @@ function passageFacts(view: View): Fact[] {
   return [
     ...fact('From', [
       ...placeDetails(trip.start),
-      `Plan filed ${dayAndTime(view, trip.submittedAt)}`,
+      `Plan filed ${dayAndTime(view, trip.firstFiledAt ?? trip.submittedAt)}`,
     ]),
     ...fact(
       'Bound for',

@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Returns } from '../../../domain/api';
 import { readInput } from '../../../domain/fields';
 import { Refusal } from '../../../domain/refusal';
-import { withEnd } from '../../../domain/trip/merge';
+import { withEnd, withReturnTime } from '../../../domain/trip/merge';
 import type { TripRecord } from '../../../domain/trip/record';
 import { tripEndSchema } from '../../../domain/trip/schema';
 import type { TripEnd } from '../../../domain/trip/trip';
@@ -35,14 +35,19 @@ export async function lookUpTrip(
 export function saveEnd(
   transaction: Transaction,
   { owner, clock }: Session,
-  { tripId, ...ending }: TripEnd,
+  { tripId, expectedReturnAt, ...ending }: TripEnd,
   { trip, closed }: KnownTrip,
 ): TripRecord | undefined {
   if (!trip) {
     if (!closed) transaction.set(closedTripsOf(owner).doc(tripId), { ending });
     return undefined;
   }
-  const ended = withEnd(trip, ending, clock.now());
+  const now = clock.now();
+  const ended = withEnd(
+    expectedReturnAt ? withReturnTime(trip, expectedReturnAt, now) : trip,
+    ending,
+    now,
+  );
   transaction.set(tripsOf(owner).doc(tripId), ended);
   return ended;
 }

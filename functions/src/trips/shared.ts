@@ -1,9 +1,17 @@
 // What the holder of a Trip View link may load.
 
+import type { Firestore } from 'firebase-admin/firestore';
 import type { TripRecord } from '../../../domain/trip/record';
 import { isOpen } from '../../../domain/trip/trip';
 import type { Dependencies } from '../dependencies';
-import { ownerOf, photosOf, watercraftOf, type UserRef } from '../store/documents';
+import {
+  ownerOf,
+  photosOf,
+  tripsOf,
+  watercraftOf,
+  type TripRef,
+  type UserRef,
+} from '../store/documents';
 import { tripSharedAs } from '../store/queries';
 import type { SharedTrip } from '../tripView/view';
 import { presentTrip } from './present';
@@ -18,17 +26,34 @@ async function withoutLostPhoto(owner: UserRef, trip: TripRecord): Promise<TripR
   return today?.photoId === photoId ? trip : { ...trip, watercraft };
 }
 
+/** A link follows its outing through "I'm OK, still out": rescuers may hold only the first one. */
+async function findShared(
+  db: Firestore,
+  token: string,
+): Promise<{ ref: TripRef; trip: TripRecord } | undefined> {
+  const [found] = (await tripSharedAs(db, token).get()).docs;
+  if (!found) return undefined;
+  const trips = tripsOf(ownerOf(found.ref));
+  let trip = found.data();
+  while (trip.continuedAs) {
+    const next = (await trips.doc(trip.continuedAs).get()).data();
+    if (!next) break;
+    trip = next;
+  }
+  return { ref: trips.doc(trip.id), trip };
+}
+
 export async function loadSharedTrip(
   { db, siteUrl }: Dependencies,
   token: string,
 ): Promise<SharedTrip | undefined> {
-  const [found] = (await tripSharedAs(db, token).get()).docs;
+  const found = await findShared(db, token);
   if (!found) return undefined;
   const owner = ownerOf(found.ref);
   const [user, points, trip] = await Promise.all([
     owner.get(),
     readRoute(found.ref),
-    withoutLostPhoto(owner, found.data()),
+    withoutLostPhoto(owner, found.trip),
   ]);
   const profile = user.data()?.profile;
   if (!profile) return undefined;
@@ -46,9 +71,9 @@ export async function loadSharedPhoto(
   { db }: Dependencies,
   token: string,
 ): Promise<Buffer | undefined> {
-  const [found] = (await tripSharedAs(db, token).get()).docs;
+  const found = await findShared(db, token);
   if (!found) return undefined;
-  const { id, photoId } = found.data().watercraft;
+  const { id, photoId } = found.trip.watercraft;
   const photo = (await photosOf(ownerOf(found.ref)).doc(id).get()).data();
   return photo?.photoId === photoId ? photo?.jpeg : undefined;
 }

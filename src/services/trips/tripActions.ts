@@ -134,7 +134,9 @@ export function createTripActions(dependencies: Dependencies): TripActions {
 
     async end(tripId, { cancelled }) {
       const endedAt = toInstant(clock.now());
-      await trips.change(tripId, ({ end }) => ({ end: end ?? { tripId, endedAt, cancelled } }));
+      await trips.change(tripId, ({ end, plan: { expectedReturnAt } }) => ({
+        end: end ?? { tripId, endedAt, cancelled, expectedReturnAt },
+      }));
       syncThenAddFix(tripId);
     },
 

@@ -1,5 +1,6 @@
+import type { Takes } from '../../../domain/api';
 import { LIMITS } from '../../../domain/limits';
-import { Refusal } from '../../../domain/refusal';
+import { isRefusal, Refusal } from '../../../domain/refusal';
 import type { Clock } from '../../../domain/time';
 import { hasUnconfirmedEnd, type LocalTrip } from '../../../domain/trip/localTrip';
 import { mergeAnswer } from '../../../domain/trip/mergeAnswer';
@@ -55,6 +56,16 @@ export function createTripRequests({ call, clock, points, trips }: Dependencies)
     }
   }
 
+  /** A time zone that the server does not know is no reason to go unprotected: texts then name UTC. */
+  async function sendFiling(filing: Takes<'fileTrip'>): Promise<Trip> {
+    try {
+      return await call('fileTrip', filing);
+    } catch (error) {
+      if (!isRefusal(error, 'zone_unknown')) throw error;
+      return call('fileTrip', { ...filing, timeZone: 'UTC' });
+    }
+  }
+
   async function ask(tripId: string): Promise<void> {
     await settle(tripId, call('uploadPoints', { tripId, points: [] }));
   }
@@ -63,20 +74,19 @@ export function createTripRequests({ call, clock, points, trips }: Dependencies)
     ask,
 
     async file({ plan, newestPoint }) {
-      const ends = trips
-        .getState()
-        .filter(hasUnconfirmedEnd)
-        .map(trip => trip.end);
+      const ending = trips.getState().filter(hasUnconfirmedEnd);
+      const ends = ending.map(trip => trip.end);
+      const continues = ending.find(trip => trip.continuedAs === plan.id)?.plan.id;
       const refusal = await settle(
         plan.id,
-        call('fileTrip', { ...plan, latest: newestPoint, ends }),
+        sendFiling({ ...plan, latest: newestPoint, ends, continues }),
       );
       if (refusal) await trips.change(plan.id, () => ({ refusal: refusal.message }));
     },
 
     async end({ plan, server, end }) {
-      const { tripId, ...ending } = end;
-      const request = server ? call('endTrip', end) : call('fileTrip', { ...plan, ...ending });
+      const { tripId, endedAt, cancelled } = end;
+      const request = server ? call('endTrip', end) : sendFiling({ ...plan, endedAt, cancelled });
       const refusal = await settle(tripId, request);
       // A trip that the server has stays armed until it says otherwise, so that End is never given up.
       if (refusal && !server) await abandon(tripId);

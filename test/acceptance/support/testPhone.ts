@@ -31,6 +31,7 @@ const ALL_GRANTED = {
 
 const serverClock = followServerClock(pageUrl);
 const running = new Set();
+const unanswered = [];
 
 afterEach(async () => {
   running.forEach(phone => phone.kill());
@@ -78,10 +79,12 @@ export function newPhone({ permissions = {}, clockErrorMinutes = 0, ...switches 
         timeZone: 'UTC',
         zone: UTC,
       });
-      standIns.http.interceptors.request.use(request => {
-        phone.requests.push(request.url);
+      const post = (name, ...rest) => {
+        phone.requests.push(name);
+        const request = standIns.http.post(name, ...rest);
+        unanswered.push(request.catch(() => {}));
         return request;
-      });
+      };
       process = newProcess();
       phone.standIns = standIns;
 
@@ -92,7 +95,7 @@ export function newPhone({ permissions = {}, clockErrorMinutes = 0, ...switches 
         audio: phone.audio,
         photoPicker: phone.photoPicker,
         placeSearch: fakePlaceSearch,
-        http: process.tie(standIns.http, ['post']),
+        http: process.tie({ post }, ['post']),
         storage: process.tie(phone.storage, ['setItem', 'removeItem', 'removeMany']),
         notifier: process.tie(standIns.notifier, ['show', 'schedule', 'cancel']),
         tracker: process.tie(standIns.tracker, ['start', 'stop']),
@@ -129,6 +132,8 @@ export function newPhone({ permissions = {}, clockErrorMinutes = 0, ...switches 
 
 /** Moves every clock, with one sweep at the end and a GPS fix for each minute. */
 export async function passMinutes(minutes) {
+  // A jump in the middle of a request would run out its lease, which real time never does.
+  await Promise.all(unanswered.splice(0));
   await advanceClock(minutes);
   await serverClock.refresh();
   for (const phone of running) await phone.standIns.tick();
