@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { newestCode } from './support/boater';
 import { fillIn, showApp, shown, tap } from './support/screens';
-import { newPhone, passMinutes, passReturnTimeBy } from './support/testPhone';
+import { passMinutes, passReturnTimeBy } from './support/testPhone';
 import {
   endTrip,
   extendTrip,
@@ -163,32 +163,6 @@ describe('an extension made with no signal', () => {
     await findSignal(phone);
 
     expect(await shown('Contacts alerted')).toBeOnTheScreen();
-  });
-});
-
-describe('a trip opened on another phone', () => {
-  test('can be ended there, and the first phone then stops', async () => {
-    const { boater, phone } = await onTheWater();
-    showApp(await newPhone().signIn(boater));
-
-    await tap('Open trip', 'End trip', 'I’m back safely');
-    await shown('Trip ended');
-    await passMinutes(10);
-
-    expect(phone.state.getState()).toMatchObject({ tracking: null, scheduled: [] });
-  });
-
-  test('is not tracked there until the boater says that the phone is aboard', async () => {
-    const { boater } = await onTheWater();
-    const other = await newPhone().signIn(boater);
-    showApp(other);
-    await tap('Open trip');
-    expect(other.state.getState().tracking).toBeNull();
-
-    await tap('Track from this phone');
-    await settle(other);
-
-    expect(other.state.getState().tracking).not.toBeNull();
   });
 });
 

@@ -14,7 +14,7 @@ export const trips = {
     },
     notProtected: {
       title: 'Not protected yet',
-      body: 'This plan is not confirmed, so assume that nobody has it. Find signal, or tell someone before you launch.',
+      body: 'This plan is not confirmed, so assume that nobody has it. Find signal, or tell someone before you launch or go further.',
     },
     refused: { title: 'Not protected: plan refused', body: '{{reason}}' },
     textsFailing: {

@@ -35,7 +35,7 @@ function reminders(trip: LocalTrip, zone: Zone): PlannedNotice[] {
       body,
       withTripActions: true,
     };
-    return { notice, at, wanted: isUnderway(trip) };
+    return { notice, at, wanted: isUnderway(trip) && !trip.server?.alertedAt };
   }
 
   return [reminder('first', returnAt), reminder('second', returnAt + SECOND_REMINDER_AFTER)];

@@ -111,12 +111,12 @@ export function createTripActions(dependencies: Dependencies): TripActions {
       return tripId;
     },
 
-    async carryOn({ plan: old }, returnAt) {
+    async carryOn({ plan: old, tracked, filedElsewhere }, returnAt) {
       const plan = planFrom({ ...old, expectedReturnAt: toInstant(returnAt) });
       const handOver = { end: { tripId: old.id, endedAt: plan.submittedAt }, continuedAs: plan.id };
       return open(plan, all => [
         ...all.map(trip => (trip.plan.id === old.id ? { ...trip, ...handOver } : trip)),
-        newLocalTrip(plan),
+        { ...newLocalTrip(plan), tracked, filedElsewhere },
       ]);
     },
 

@@ -1,21 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { aCraft, PROFILE } from '../../server/support/samples';
 import { sentMessages, signUp } from '../../support/stack';
-
-const PROFILE = {
-  fullName: 'Maya Lindqvist',
-  address: '12 Dock St',
-  phone: '+12065550142',
-  units: 'imperial',
-};
-
-const KAYAK = {
-  type: 'kayak',
-  name: 'Otter',
-  lengthValue: 17,
-  lengthUnit: 'ft',
-  hullColour: 'yellow',
-  trimColour: 'black',
-};
 
 const CONTACTS = ['Jonah', 'Priya', 'Owen', 'Rosa', 'Kai'].map((name, index) => ({
   name,
@@ -35,7 +20,7 @@ export async function newBoater({ contacts = 2 } = {}) {
   // Earlier tests' trips go overdue too, so each boater has a name that marks their own texts.
   const fullName = `Maya ${email.slice(0, 8)}`;
   await call('saveProfile', { ...PROFILE, fullName, email });
-  const craft = await call('saveWatercraft', { id: randomUUID(), ...KAYAK });
+  const craft = await call('saveWatercraft', aCraft({ trimColour: 'black' }));
   for (const contact of CONTACTS.slice(0, contacts))
     await call('saveContact', { id: randomUUID(), ...contact });
 

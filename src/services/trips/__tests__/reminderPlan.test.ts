@@ -4,6 +4,7 @@ import {
   ENDED,
   EXTENDED,
   filed,
+  iso,
   unfiled,
 } from '../../../../domain/trip/__tests__/localTrips';
 import { plannedNotices } from '../reminderPlan';
@@ -36,4 +37,10 @@ test('the reminders of an unanswered plan promise no alert', () => {
 
 test('a confirmed End leaves nothing scheduled', () => {
   expect(timesFor(filed({ ...ENDED, server: answer({ status: 'ended' }) }))).toEqual([]);
+});
+
+test('the reminders are taken down once the alert has gone', () => {
+  expect(
+    timesFor(filed({ server: answer({ status: 'overdue_alerted', alertedAt: iso('14:30') }) })),
+  ).toEqual([]);
 });
