@@ -24,14 +24,18 @@ export function startChild(command: string, args: string[], options: SpawnOption
   const exited = once(child, 'exit').then(([code]) => code ?? 1);
   const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
 
+  // Unlike process.kill, this does not throw once the group has gone.
+  const signalGroup = (signal: string): unknown =>
+    spawnSync('sh', ['-c', `kill -s ${signal} -- -${child.pid}`]);
+
   return {
     exited,
     isRunning,
     async stop() {
-      if (!child.pid || !isRunning()) return;
-      process.kill(-child.pid, 'SIGINT');
+      signalGroup('INT');
       await Promise.race([exited, sleep(TIME_TO_STOP, undefined, { ref: false })]);
-      if (isRunning()) process.kill(-child.pid, 'SIGKILL');
+      // Also ends what the child left behind, as Jest does its workers with --bail.
+      signalGroup('KILL');
     },
   };
 }
