@@ -1,5 +1,5 @@
 import { createBoater } from './support/boater';
-import { aPoint, PHONES, PROFILE } from './support/samples';
+import { aContact, aPoint, PHONES, PROFILE } from './support/samples';
 import { minute, refusal, serverForEachTest } from './support/scene';
 
 const server = serverForEachTest();
@@ -191,4 +191,16 @@ describe('extending', () => {
 
     expect(await boater.extend(ended, minute(180))).toEqual(ended);
   });
+});
+
+it('gives each contact the emergency number of their own country', async () => {
+  const skipper = await createBoater(server, 0);
+  const [inUs, inAustralia] = ['+12065550199', '+61491570156'];
+  for (const phone of [inUs, inAustralia]) await skipper.call('saveContact', aContact({ phone }));
+  await skipper.file();
+  await server.sweepAfter(90);
+
+  const alertTo = phone => server.texts('overdue').find(({ to }) => to === phone).body;
+  expect(alertTo(inUs)).toContain('Call 911');
+  expect(alertTo(inAustralia)).toContain('Call 000');
 });

@@ -56,7 +56,7 @@ function leaseDue(
     const due = sendable(trip.outbox, now).filter(({ kind }) => !only || kind === only);
     transaction.set(ref, { ...trip, outbox: lease(trip.outbox, due, now) });
     const situation = { user, trip, newest: later ?? trip, siteUrl, now };
-    return due.map(message => ({ ...word(message, situation), leasedAt: now }));
+    return word(due, situation).map(message => ({ ...message, leasedAt: now }));
   });
 }
 

@@ -1,3 +1,4 @@
+import { regionOf } from '../../../domain/phone';
 import { allClearMessage } from '../../../domain/texts/allClear';
 import type { Message } from '../../../domain/texts/facts';
 import { overdueMessage } from '../../../domain/texts/overdue';
@@ -29,8 +30,13 @@ function outcomeOf({ trip, newest }: Situation): Parameters<typeof allClearMessa
   return { kind: neverWent ? 'cancelled' : 'arrived', endedAt: newest.endedAt };
 }
 
-/** A message is worded for each attempt, so a retry carries today's details and the newest position. */
-export function word({ kind, to }: MessageId, situation: Situation): WordedMessage {
+type Words = Omit<WordedMessage, keyof MessageId>;
+
+const asText = ({ subject, sms }: Message): Words => ({ channel: 'sms', subject, body: sms });
+const asMail = ({ subject, body }: Message): Words => ({ channel: 'mail', subject, body });
+
+/** Messages are worded for each attempt, so a retry carries today's details and the newest position. */
+export function word(messages: MessageId[], situation: Situation): WordedMessage[] {
   const { user, trip, siteUrl, now } = situation;
   const zone = zoneNamed(trip.timeZone);
   const facts = {
@@ -41,43 +47,39 @@ export function word({ kind, to }: MessageId, situation: Situation): WordedMessa
     zone,
   };
 
-  const asText = ({ subject, sms }: Message): WordedMessage => ({
-    kind,
-    to,
-    channel: 'sms',
-    subject,
-    body: sms,
-  });
-  const asMail = ({ subject, body }: Message): WordedMessage => ({
-    kind,
-    to,
-    channel: 'mail',
-    subject,
-    body,
-  });
-  const asPush = (which: 'first' | 'second'): WordedMessage => {
-    const { title, body } = reminderNotice(which, { alertAt: Date.parse(trip.alertAt), now, zone });
-    return { kind, to, channel: 'push', subject: title, body };
-  };
+  // Contacts in one country read the same alert, and wording it is a tenth of a sweep's work.
+  const alertByRegion: Record<string, Message> = {};
   const overdue = (readerPhone: string): Message =>
-    overdueMessage(facts, readerPhone, { lastPoint: trip.lastPoint, now });
+    (alertByRegion[regionOf(readerPhone) ?? readerPhone] ??= overdueMessage(facts, readerPhone, {
+      lastPoint: trip.lastPoint,
+      now,
+    }));
 
-  switch (kind) {
-    case 'plan_sent':
-      return asText(planMessage(facts, to));
-    case 'reminder1':
-      return asPush('first');
-    case 'reminder2':
-      return asPush('second');
-    case 'overdue_sms':
-      return asText(overdue(to));
-    case 'overdue_email':
-      return asMail(
-        overdue((user.contacts.find(({ email }) => email === to) ?? facts.boater).phone),
-      );
-    case 'safe_sms':
-      return asText(allClearMessage(facts, outcomeOf(situation)));
-    case 'safe_email':
-      return asMail(allClearMessage(facts, outcomeOf(situation)));
+  function reminder(which: 'first' | 'second'): Words {
+    const { title, body } = reminderNotice(which, { alertAt: Date.parse(trip.alertAt), now, zone });
+    return { channel: 'push', subject: title, body };
   }
+
+  function wordsFor({ kind, to }: MessageId): Words {
+    switch (kind) {
+      case 'plan_sent':
+        return asText(planMessage(facts, to));
+      case 'reminder1':
+        return reminder('first');
+      case 'reminder2':
+        return reminder('second');
+      case 'overdue_sms':
+        return asText(overdue(to));
+      case 'overdue_email':
+        return asMail(
+          overdue((user.contacts.find(({ email }) => email === to) ?? facts.boater).phone),
+        );
+      case 'safe_sms':
+        return asText(allClearMessage(facts, outcomeOf(situation)));
+      case 'safe_email':
+        return asMail(allClearMessage(facts, outcomeOf(situation)));
+    }
+  }
+
+  return messages.map(({ kind, to }) => ({ kind, to, ...wordsFor({ kind, to }) }));
 }
