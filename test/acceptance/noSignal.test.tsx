@@ -9,7 +9,6 @@ import {
   findSignal,
   noticeTitles,
   onTheWater,
-  settle,
 } from './support/trips';
 
 const scheduledTitles = phone => phone.state.getState().scheduled.map(({ notice }) => notice.title);
