@@ -176,6 +176,11 @@ it('reaches an overdue trip behind more than a page of malformed ones', async ()
 });
 
 describe('no alert waits for', () => {
+  // With one trip at a time, a sweep that hangs does nothing more after its test has ended.
+  beforeEach(() => {
+    server.sms.connections = 1;
+  });
+
   it('reminders that hang', async () => {
     await fileOthers({ expectedReturnAt: minute(70) });
     await boater.file();
