@@ -86,8 +86,8 @@ export function createTripActions(dependencies: Dependencies): TripActions {
 
   /** Keeps the refused plan's id and start, and with them the points recorded since. */
   function fileAgain({ id, submittedAt }: TripPlan, edited: TripPlan): Promise<string> {
-    // The first is the later one only if the phone's clock was wrong then.
-    const [earlier] = [submittedAt, edited.submittedAt].sort();
+    // A clock that was ahead left the start, and the newest point, dated in the future.
+    const earlier = submittedAt < edited.submittedAt ? submittedAt : edited.submittedAt;
     const plan = { ...edited, id, submittedAt: earlier };
     const changes = {
       plan,
